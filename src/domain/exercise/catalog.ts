@@ -1,0 +1,165 @@
+import { exerciseIds, type Exercise, type ExerciseId } from './exercise';
+
+const defaultFlags = { isPerSide: false, isHold: false, involvesJumping: false };
+
+type CatalogEntry = Omit<Exercise, 'id' | keyof typeof defaultFlags> & Partial<typeof defaultFlags>;
+
+const catalogEntries: Record<ExerciseId, CatalogEntry> = {
+  squat: {
+    name: { en: 'Squats', ko: '스쿼트' },
+    bodyArea: 'legs',
+    equipment: 'none',
+    muscles: ['quads', 'glutes'],
+    defaultMode: 'reps',
+    secondsPerRep: 3,
+  },
+  lunge: {
+    name: { en: 'Lunges', ko: '런지' },
+    bodyArea: 'legs',
+    equipment: 'none',
+    muscles: ['quads', 'glutes'],
+    defaultMode: 'reps',
+    secondsPerRep: 3,
+  },
+  gluteBridge: {
+    name: { en: 'Glute bridges', ko: '힙 브리지' },
+    bodyArea: 'legs',
+    equipment: 'none',
+    muscles: ['glutes', 'hamstrings'],
+    defaultMode: 'reps',
+    secondsPerRep: 3,
+  },
+  wallSit: {
+    name: { en: 'Wall sit', ko: '벽 스쿼트' },
+    bodyArea: 'legs',
+    equipment: 'none',
+    muscles: ['quads', 'glutes'],
+    defaultMode: 'time',
+    secondsPerRep: 5,
+    isHold: true,
+  },
+  stepUp: {
+    name: { en: 'Step-ups', ko: '스텝업' },
+    bodyArea: 'legs',
+    equipment: 'step',
+    muscles: ['quads', 'glutes'],
+    defaultMode: 'reps',
+    secondsPerRep: 3,
+  },
+  pushUp: {
+    name: { en: 'Push-ups', ko: '푸시업' },
+    bodyArea: 'upperBody',
+    equipment: 'none',
+    muscles: ['chest', 'triceps'],
+    defaultMode: 'reps',
+    secondsPerRep: 2.5,
+  },
+  pushUpWithRotation: {
+    name: { en: 'Push-ups with rotation', ko: '회전 푸시업' },
+    bodyArea: 'upperBody',
+    equipment: 'none',
+    muscles: ['chest', 'shoulders', 'obliques'],
+    defaultMode: 'reps',
+    secondsPerRep: 4,
+  },
+  chairDip: {
+    name: { en: 'Chair dips', ko: '의자 딥스' },
+    bodyArea: 'upperBody',
+    equipment: 'chair',
+    muscles: ['triceps', 'shoulders'],
+    defaultMode: 'reps',
+    secondsPerRep: 2.5,
+  },
+  crunch: {
+    name: { en: 'Crunches', ko: '크런치' },
+    bodyArea: 'core',
+    equipment: 'none',
+    muscles: ['abs'],
+    defaultMode: 'reps',
+    secondsPerRep: 2.5,
+  },
+  plank: {
+    name: { en: 'Plank', ko: '플랭크' },
+    bodyArea: 'core',
+    equipment: 'none',
+    muscles: ['abs', 'shoulders'],
+    defaultMode: 'time',
+    secondsPerRep: 5,
+    isHold: true,
+  },
+  sidePlank: {
+    name: { en: 'Side plank', ko: '사이드 플랭크' },
+    bodyArea: 'core',
+    equipment: 'none',
+    muscles: ['obliques', 'shoulders'],
+    defaultMode: 'time',
+    secondsPerRep: 5,
+    isHold: true,
+    isPerSide: true,
+  },
+  jumpingJack: {
+    name: { en: 'Jumping jacks', ko: '팔 벌려 뛰기' },
+    bodyArea: 'cardio',
+    equipment: 'none',
+    muscles: ['calves', 'shoulders'],
+    defaultMode: 'time',
+    secondsPerRep: 1.2,
+    involvesJumping: true,
+  },
+  highKnees: {
+    name: { en: 'High knees', ko: '무릎 높이 뛰기' },
+    bodyArea: 'cardio',
+    equipment: 'none',
+    muscles: ['quads', 'abs'],
+    defaultMode: 'time',
+    secondsPerRep: 1,
+    involvesJumping: true,
+  },
+  burpee: {
+    name: { en: 'Burpees', ko: '버피' },
+    bodyArea: 'cardio',
+    equipment: 'none',
+    muscles: ['quads', 'chest', 'glutes'],
+    defaultMode: 'reps',
+    secondsPerRep: 4,
+    involvesJumping: true,
+  },
+  bicepsCurl: {
+    name: { en: 'Biceps curls', ko: '덤벨 컬' },
+    bodyArea: 'upperBody',
+    equipment: 'dumbbells',
+    muscles: ['biceps'],
+    defaultMode: 'reps',
+    secondsPerRep: 3,
+  },
+  shoulderPress: {
+    name: { en: 'Shoulder press', ko: '숄더 프레스' },
+    bodyArea: 'upperBody',
+    equipment: 'dumbbells',
+    muscles: ['shoulders', 'triceps'],
+    defaultMode: 'reps',
+    secondsPerRep: 3,
+  },
+  bentOverRow: {
+    name: { en: 'Bent-over rows', ko: '벤트오버 로우' },
+    bodyArea: 'upperBody',
+    equipment: 'dumbbells',
+    muscles: ['upperBack', 'biceps'],
+    defaultMode: 'reps',
+    secondsPerRep: 3,
+  },
+  romanianDeadlift: {
+    name: { en: 'Romanian deadlifts', ko: '루마니안 데드리프트' },
+    bodyArea: 'legs',
+    equipment: 'dumbbells',
+    muscles: ['hamstrings', 'glutes'],
+    defaultMode: 'reps',
+    secondsPerRep: 4,
+  },
+};
+
+export function getExercise(id: ExerciseId): Exercise {
+  return { id, ...defaultFlags, ...catalogEntries[id] };
+}
+
+export const exercises: readonly Exercise[] = exerciseIds.map(getExercise);
