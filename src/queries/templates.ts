@@ -1,0 +1,55 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import {
+  countUpcomingEntries,
+  createTemplate,
+  deleteTemplate,
+  findTemplate,
+  listTemplates,
+  updateTemplate,
+} from '@/database/templateRepository';
+import type { LocalDate } from '@/domain/plan/localDate';
+import type { Template, TemplateDefinition } from '@/domain/template/template';
+
+import {
+  useDatabaseMutation,
+  type DatabaseMutation,
+  type DatabaseMutationOptions,
+} from './useDatabaseMutation';
+import { useDatabaseQuery } from './useDatabaseQuery';
+
+export function useTemplates(): UseQueryResult<Template[]> {
+  return useDatabaseQuery(['templates'], listTemplates);
+}
+
+/** The result is null if `templateId` is null or the template is deleted. */
+export function useTemplate(templateId: string | null): UseQueryResult<Template | null> {
+  return useDatabaseQuery(['template', templateId], async (executor) =>
+    templateId === null ? null : findTemplate(executor, templateId),
+  );
+}
+
+export function useUpcomingEntryCount(
+  templateId: string,
+  today: LocalDate,
+): UseQueryResult<number> {
+  return useDatabaseQuery(['upcomingEntryCount', templateId, today], (executor) =>
+    countUpcomingEntries(executor, templateId, today),
+  );
+}
+
+export function useCreateTemplate(
+  options?: DatabaseMutationOptions,
+): DatabaseMutation<TemplateDefinition, Template> {
+  return useDatabaseMutation(createTemplate, options);
+}
+
+export function useUpdateTemplate(
+  options?: DatabaseMutationOptions,
+): DatabaseMutation<Pick<Template, 'id' | 'definition'>> {
+  return useDatabaseMutation(updateTemplate, options);
+}
+
+export function useDeleteTemplate(): DatabaseMutation<string> {
+  return useDatabaseMutation(deleteTemplate);
+}
