@@ -1,0 +1,28 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import Sunset from 'lucide-react-native/icons/sunset';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Slot } from '@/domain/plan/planEntry';
+import { Row } from '@/ui/Flex';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import type { ColorName } from '@/ui/tokens';
+
+export const slotAppearances: Record<Slot, { icon: LucideIcon; color: ColorName }> = {
+  morning: { icon: Sunrise, color: 'slotMorning' },
+  afternoon: { icon: Sunset, color: 'slotAfternoon' },
+};
+
+export function SlotLabel({ slot }: { slot: Slot }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row gap="sm">
+      <Icon {...slotAppearances[slot]} size={18} />
+      <Text variant="secondaryStrong" role="heading">
+        {t(`workout.slots.${slot}`)}
+      </Text>
+    </Row>
+  );
+}

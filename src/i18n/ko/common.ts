@@ -1,0 +1,38 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  add: '추가',
+  all: '전체',
+  back: '뒤로',
+  cancel: '취소',
+  close: '닫기',
+  decrease: '{{label}} 줄이기',
+  delete: '삭제',
+  dismiss: '창 닫기',
+  done: '완료',
+  edit: '수정',
+  increase: '{{label}} 늘리기',
+  loading: '불러오는 중',
+  minutesInput: '{{label}}, 분',
+  moreActions: '{{name}} 더 보기',
+  remove: '빼기',
+  retry: '다시 시도',
+  save: '저장',
+  secondsInput: '{{label}}, 초',
+  start: '시작',
+  startWorkout: '{{name}} 시작',
+  undo: '되돌리기',
+  writeFailed: '저장하지 못했어요. 휴대폰 저장 공간을 확인하고 다시 시도해 주세요.',
+  loadFailed: {
+    title: '불러오지 못했어요',
+    message: '데이터는 그대로 있어요. 다시 시도해 주세요.',
+  },
+  unsavedChanges: {
+    title: '저장하지 않고 나갈까요?',
+    message: '입력한 내용이 아직 저장되지 않았어요.',
+    discard: '저장하지 않고 나가기',
+    keepEditing: '계속 수정',
+  },
+  tabs: { Plan: '계획', Coach: '코치', Workout: '운동' },
+  workoutSections: { templates: '템플릿', exercises: '동작', pace: '페이스 계산기' },
+};

@@ -1,0 +1,3 @@
+import type { launch as english } from '../en/launch';
+
+export const launch: typeof english = {};

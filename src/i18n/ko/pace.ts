@@ -1,0 +1,3 @@
+import type { pace as english } from '../en/pace';
+
+export const pace: typeof english = {};
