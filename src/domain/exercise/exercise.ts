@@ -58,3 +58,10 @@ export interface Exercise {
   isHold: boolean;
   involvesJumping: boolean;
 }
+
+export interface ExerciseInstructions {
+  /** Three to five. For an alternating movement, the last one says how repetitions are counted. */
+  steps: readonly LocalizedText[];
+  commonMistake: LocalizedText;
+  easierVariant: LocalizedText;
+}

@@ -1,1 +1,24 @@
-export const exercises = {};
+export const exercises = {
+  allAreas: 'All {{count}}',
+  clearFilters: 'Clear filters',
+  noMatch: { title: 'No exercises match', message: 'Turn off a filter to see more exercises.' },
+  muscles: {
+    quads: 'Quads',
+    glutes: 'Glutes',
+    hamstrings: 'Hamstrings',
+    calves: 'Calves',
+    chest: 'Chest',
+    shoulders: 'Shoulders',
+    triceps: 'Triceps',
+    biceps: 'Biceps',
+    upperBack: 'Upper back',
+    abs: 'Abs',
+    obliques: 'Obliques',
+  },
+  commonMistake: 'Common mistake',
+  easierVariant: 'Make it easier',
+  addToTemplate: 'Add to a template',
+  newTemplate: 'New template',
+  added: 'Added to {{name}}',
+  templateFull: '{{name}} already has {{count}} exercises, the most a template can hold.',
+};
