@@ -24,7 +24,9 @@ export const sessionsTable: Table<SessionHeader> = {
     perceivedEffort: 'perceived_effort',
     note: 'note',
     distanceKm: 'distance_km',
+    isManualEntry: 'is_manual_entry',
   },
+  booleanFields: ['isManualEntry'],
 };
 
 export const sessionItemsTable: Table<SessionChildKey & SessionItem> = {

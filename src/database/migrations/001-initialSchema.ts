@@ -95,7 +95,8 @@ const sessionStatements = [
     status TEXT NOT NULL CHECK (status IN ('completed', 'partial')),
     perceived_effort INTEGER CHECK (perceived_effort BETWEEN 1 AND 10),
     note TEXT,
-    distance_km REAL CHECK (distance_km >= 0)
+    distance_km REAL CHECK (distance_km >= 0),
+    is_manual_entry INTEGER NOT NULL CHECK (is_manual_entry IN (0, 1))
   ) STRICT`,
   'CREATE INDEX sessions_by_date ON sessions (local_date, started_at, id)',
   'CREATE INDEX sessions_by_type ON sessions (type, local_date, started_at, id)',
@@ -133,6 +134,10 @@ const sessionStatements = [
     cadence_rpm INTEGER CHECK (cadence_rpm > 0),
     PRIMARY KEY (session_id, sort_order)
   ) STRICT, WITHOUT ROWID`,
+  // Covers the record and trend queries, which would otherwise look up every set in the table.
+  `CREATE INDEX session_segments_by_exercise ON session_segments (
+    exercise_id, session_id, planned_rep_count, actual_rep_count, actual_weight_kg, longest_attempt_sec
+  ) WHERE exercise_id IS NOT NULL AND is_completed = 1`,
 ];
 
 const planStatements = [

@@ -25,6 +25,7 @@ export function createSessionAsPlanned(id: string, template: Template, startedAt
     perceivedEffort: null,
     note: null,
     distanceKm,
+    isManualEntry: false,
     items: createSessionItems(segments),
     segments,
   };

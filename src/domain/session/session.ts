@@ -26,7 +26,15 @@ export interface SessionHeader {
   perceivedEffort: number | null;
   note: string | null;
   distanceKm: number | null;
+  /** Entered afterwards instead of played, so the time of day in `startedAt` is an assumption. */
+  isManualEntry: boolean;
 }
+
+/** The fields that the user can enter for a past workout and correct later. */
+export type EditableSessionFields = Pick<
+  SessionHeader,
+  'activeSec' | 'distanceKm' | 'perceivedEffort' | 'note'
+>;
 
 /** The result of one template item, summarized from its segments. */
 export interface SessionItem {
