@@ -19,3 +19,6 @@ export const planEntriesTable: Table<PlanEntry> = {
   },
   booleanFields: ['isSkipped'],
 };
+
+/** Chronological order. The slot is descending because 'morning' sorts after 'afternoon'. */
+export const planOrderClause = 'ORDER BY date, slot DESC, sort_order';

@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { endOfMonth } from 'date-fns/endOfMonth';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
@@ -54,6 +55,10 @@ export function listWeekDates(weekStart: LocalDate): LocalDate[] {
 
 export function getMonthStart(date: LocalDate): LocalDate {
   return getLocalDate(startOfMonth(parseLocalDate(date)));
+}
+
+export function getMonthEnd(date: LocalDate): LocalDate {
+  return getLocalDate(endOfMonth(parseLocalDate(date)));
 }
 
 /** The rows of a month grid. Cells outside the month are null. */

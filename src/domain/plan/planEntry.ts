@@ -5,6 +5,10 @@ import type { Template } from '../template/template';
 export const slots = ['morning', 'afternoon'] as const;
 export type Slot = (typeof slots)[number];
 
+export function getOtherSlot(slot: Slot): Slot {
+  return slot === 'morning' ? 'afternoon' : 'morning';
+}
+
 export interface PlanEntry {
   id: string;
   date: LocalDate;
@@ -14,7 +18,7 @@ export interface PlanEntry {
   sortOrder: number;
   /** The only stored direction of the link between an entry and a session. */
   sessionId: string | null;
-  /** Shared by the entries that one "Repeat weekly" action created. */
+  /** Shared by an entry and the entries that "Repeat weekly" created from it. */
   seriesId: string | null;
   /** The program enrollment that scheduled the entry. */
   enrollmentId: string | null;

@@ -1,1 +1,35 @@
-export const coach = {};
+export const coach = {
+  history: 'History',
+  settings: 'Settings',
+  quickStart: 'Quick start',
+  quickStartLabel: 'Quick start {{name}}',
+  lastSession: 'Last session',
+  emptySlot: 'Nothing planned',
+  upNext: 'Up next',
+  welcome: {
+    tabataOverline: 'Try it now — no setup needed',
+    tabataDescription: 'Pick any move. Go hard for 20 seconds, rest for 10, eight times.',
+    nextSteps: 'Make it your own',
+    libraryHint: 'Single workouts and multi-week programs',
+    templateHint: 'Strength, running, cycling or Tabata',
+  },
+  nothingPlanned: {
+    title: 'Nothing planned today',
+    message: 'Enjoy the rest, or pick a quick start below.',
+  },
+  allDone: {
+    title: 'All done for today',
+    workoutCount_one: '{{count}} workout',
+    workoutCount_other: '{{count}} workouts',
+    activeTime: '{{duration}} active',
+  },
+  missed: {
+    title: 'Missed workout',
+    otherCount: '+{{count}} more',
+    markAsDone: 'I did it',
+    reschedule: 'Reschedule',
+    skip: 'Skip',
+    skipped: 'Skipped {{name}}',
+    programRescheduled: 'The rest of your program moved to your next training days',
+  },
+};

@@ -1,3 +1,68 @@
 import type { plan as english } from '../en/plan';
 
-export const plan: typeof english = {};
+export const plan: typeof english = {
+  statuses: {
+    planned: '예정',
+    missed: '놓침',
+    skipped: '건너뜀',
+    partial: '일부 완료',
+    completed: '완료',
+  },
+  sessionResults: { completed: '완료 · {{duration}}', partial: '일부 완료 · {{duration}}' },
+  tryAgain: '다시 하기',
+  tryAgainLabel: '{{name}} 다시 하기',
+  planWorkout: '운동 계획하기',
+  calendar: {
+    morningPlanned: '오전 운동',
+    afternoonPlanned: '오후 운동',
+    completions: { partial: '일부 완료', full: '모두 완료' },
+  },
+  agenda: {
+    title: '이번 주',
+    doneCount: '{{totalCount}}개 중 {{doneCount}}개 완료',
+    emptyTitle: '이번 주 계획이 없어요',
+    finishedTitle: '이번 주에 남은 계획이 없어요',
+    emptyMessage: '날짜를 눌러 운동을 추가하거나, 프로그램으로 몇 주 계획을 한 번에 세워 보세요.',
+  },
+  day: {
+    addWorkout: '운동 추가',
+    addToSlot: { morning: '오전에 추가', afternoon: '오후에 추가' },
+    emptySlot: '계획이 없어요. 운동을 추가해 보세요.',
+    slotPickerTitle: '언제 할까요?',
+    templateDeleted: '삭제된 템플릿',
+  },
+  actions: {
+    markAsDone: '완료로 기록하기',
+    moveToSlot: { morning: '오전으로 옮기기', afternoon: '오후로 옮기기' },
+    moveToDay: '다른 날로 옮기기',
+    repeat: '매주 반복',
+    removeFollowing: '이후 반복까지 모두 빼기',
+    removeFollowingHint: '이미 한 운동은 계획에 남아요',
+    removeDoneHint: '운동 기록은 그대로 남아요',
+  },
+  repeat: {
+    weekdays: '요일',
+    weekCountLabel: '반복 기간',
+    length: '기간',
+    weekCount_one: '{{count}}주',
+    weekCount_other: '{{count}}주',
+    summary_one: '{{date}}까지 모두 {{count}}회',
+    summary_other: '{{date}}까지 모두 {{count}}회',
+    noDates: '다른 요일을 고르거나 기간을 늘려 주세요.',
+    confirm: '계획에 추가',
+  },
+  toasts: {
+    moved: '{{date}}로 옮겼어요',
+    added_one: '운동 {{count}}개를 더 계획했어요',
+    added_other: '운동 {{count}}개를 더 계획했어요',
+    alreadyPlanned: '고른 날에는 이미 계획되어 있어요',
+    removed_one: '계획에서 운동 {{count}}개를 뺐어요',
+    removed_other: '계획에서 운동 {{count}}개를 뺐어요',
+  },
+  templatePicker: {
+    title: '운동 선택',
+    emptyTitle: '아직 템플릿이 없어요',
+    noMatchTitle: '알맞은 템플릿이 아직 없어요',
+    emptyMessage: '템플릿을 만들면 여기에서 고를 수 있어요.',
+  },
+};

@@ -1,0 +1,76 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+
+import {
+  listMonthWeeks,
+  listWeekdays,
+  type LocalDate,
+  type Weekday,
+} from '@/domain/plan/localDate';
+import { useDateFormatters } from '@/i18n/useDateFormatters';
+import { Row } from '@/ui/Flex';
+import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/tokens';
+
+import { useMonthSwipe } from './useMonthSwipe';
+
+/** Seven columns cannot wrap, so their text grows only this much. */
+export const maxWeekColumnFontScale = 1.3;
+
+interface MonthGridProps {
+  monthStart: LocalDate;
+  firstWeekday: Weekday;
+  /** Called with the adjacent month after a horizontal swipe. */
+  onMonthChange: (monthStart: LocalDate) => void;
+  renderDay: (date: LocalDate) => ReactNode;
+}
+
+export function MonthGrid({
+  monthStart,
+  firstWeekday,
+  onMonthChange,
+  renderDay,
+}: MonthGridProps): ReactElement {
+  const { formatWeekday } = useDateFormatters();
+  const { swipeGesture, slideStyle } = useMonthSwipe(monthStart, onMonthChange);
+  return (
+    <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+      <View collapsable={false} style={styles.grid}>
+        {/* The label of each day names its weekday. */}
+        <Row aria-hidden style={styles.weekdayRow}>
+          {listWeekdays(firstWeekday).map((weekday) => (
+            <Text
+              key={weekday}
+              variant="caption"
+              color="textMuted"
+              align="center"
+              maxFontSizeMultiplier={maxWeekColumnFontScale}
+              style={styles.column}
+            >
+              {formatWeekday(weekday, 'narrow')}
+            </Text>
+          ))}
+        </Row>
+        <Animated.View style={slideStyle}>
+          {listMonthWeeks(monthStart, firstWeekday).map((week, weekIndex) => (
+            <Row key={weekIndex} align="stretch">
+              {week.map((date, columnIndex) => (
+                <View key={columnIndex} style={styles.column}>
+                  {date !== null && renderDay(date)}
+                </View>
+              ))}
+            </Row>
+          ))}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { overflow: 'hidden' },
+  weekdayRow: { paddingBottom: spacing.sm },
+  column: { flex: 1 },
+});
