@@ -1,4 +1,4 @@
-import type { Session } from '@/domain/session/session';
+import type { EditableSessionFields, Session } from '@/domain/session/session';
 
 import type { SqlExecutor } from './database';
 import { selectSessions, upsertSessions } from './sessionRows';
@@ -28,4 +28,30 @@ export async function saveSession(
     'UPDATE plan_entries SET session_id = ?, is_skipped = 0, updated_at = ? WHERE id = ?',
     [session.id, nowMs, planEntryId],
   );
+}
+
+export type SessionCorrection = EditableSessionFields & { id: string };
+
+/** A changed duration moves `endedAt` by the same amount, so that paused time is preserved. */
+export async function correctSession(
+  { transaction, nowMs }: WriteContext,
+  correction: SessionCorrection,
+): Promise<void> {
+  const session = await findSession(transaction, correction.id);
+  if (session === null) throw new Error(`session ${correction.id} does not exist`);
+  const durationChangeMs = (correction.activeSec - session.activeSec) * 1000;
+  const endedAt = Math.max(session.startedAt, session.endedAt + durationChangeMs);
+  await upsertSessions(transaction, [{ ...session, ...correction, endedAt, updatedAt: nowMs }]);
+}
+
+/** Reopens the linked plan entry. The foreign key action alone would leave its `updatedAt`. */
+export async function deleteSession(
+  { transaction, nowMs }: WriteContext,
+  sessionId: string,
+): Promise<void> {
+  await transaction.execute(
+    'UPDATE plan_entries SET session_id = NULL, updated_at = ? WHERE session_id = ?',
+    [nowMs, sessionId],
+  );
+  await transaction.execute('DELETE FROM sessions WHERE id = ?', [sessionId]);
 }

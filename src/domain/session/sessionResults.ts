@@ -1,6 +1,6 @@
 import { getExercise } from '../exercise/catalog';
 import { groupBy } from '../groupBy';
-import type { SessionItem, SessionSegment } from './session';
+import type { SessionItem, SessionSegment, SessionStatus } from './session';
 import type { Segment, SegmentKind } from '../template/segment';
 import { sumBy } from '../units/numbers';
 
@@ -43,6 +43,11 @@ export type ItemSegments = [SessionSegment, ...SessionSegment[]];
 export function groupSegmentsByItem(segments: readonly SessionSegment[]): ItemSegments[] {
   const activeSegments = segments.filter((segment) => segment.kind !== 'rest');
   return [...groupBy(activeSegments, (segment) => segment.itemIndex).values()];
+}
+
+export function getItemStatus(segments: ItemSegments): SessionStatus | 'skipped' {
+  if (segments.every((segment) => segment.isCompleted)) return 'completed';
+  return segments.some((segment) => segment.isCompleted) ? 'partial' : 'skipped';
 }
 
 export function createSessionItems(segments: readonly SessionSegment[]): SessionItem[] {

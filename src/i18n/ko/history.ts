@@ -1,3 +1,82 @@
 import type { history as english } from '../en/history';
 
-export const history: typeof english = {};
+export const history: typeof english = {
+  title: '기록',
+  addPastWorkout: '지난 운동 추가',
+  markAsDone: '완료로 표시',
+  empty: {
+    title: '아직 운동 기록이 없어요.',
+    message: '운동을 마치면 주간 합계와 함께 여기에 모여요.',
+  },
+  noMatch: {
+    title: '이 종류의 기록은 아직 없어요',
+    message: '다른 운동 기록은 그대로 있어요.',
+    showAll: '전체 기록 보기',
+  },
+  thisWeek: '이번 주',
+  lastWeek: '지난주',
+  chart: {
+    label: '주별 운동 시간',
+    earlierWeeks: '이전 기간',
+    laterWeeks: '다음 기간',
+    active: '운동 시간',
+    sessions: '운동 횟수',
+  },
+  effortValue: '강도 {{effort}}',
+  effortPicker: {
+    title: '얼마나 힘들었나요?',
+    optional: '선택 사항',
+    levels: {
+      veryEasy: '아주 쉬움',
+      easy: '쉬움',
+      moderate: '보통',
+      hard: '힘듦',
+      allOut: '아주 힘듦',
+    },
+  },
+  statistics: {
+    ofTotal: '/ {{total}}',
+    intervals: '구간',
+    workTime: '휴식 제외',
+  },
+  items: {
+    planned: '계획',
+    actual: '실제',
+    completedCount: {
+      strength: '{{total}}세트 중 {{completed}}세트',
+      running: '{{total}}구간 중 {{completed}}구간',
+      cycling: '{{total}}구간 중 {{completed}}구간',
+      tabata: '{{total}}라운드 중 {{completed}}라운드',
+    },
+    completedDuration: '{{total}} 중 {{completed}}',
+  },
+  detail: {
+    manualEntry: '직접 입력',
+    items: '계획과 실제',
+    repeat: '다시 하기',
+    templateDeleted: '템플릿이 삭제되어 이 운동은 다시 시작할 수 없어요.',
+    edit: '기록 수정',
+    delete: '기록 삭제',
+    deleteTitle: '이 기록을 삭제할까요?',
+    deleteMessage:
+      '합계와 최고 기록에서 빠지고, 계획의 완료 표시도 사라져요. 삭제하면 되돌릴 수 없어요.',
+    deleted: '기록을 삭제했어요',
+  },
+  form: {
+    chooseTemplate: '템플릿 선택',
+    chooseTemplateHint: '아래에 직접 입력해도 돼요',
+    changeTemplate: '템플릿 바꾸기',
+    withoutTemplate: '템플릿 없이 추가',
+    name: '이름',
+    lengthError: '{{max}}자 이내로 입력해 주세요.',
+    type: '운동 종류',
+    date: '날짜',
+    durationError: '시간은 {{min}}부터 {{max}}까지 입력할 수 있어요.',
+    distanceError: '{{min}}~{{max}} {{unit}} 사이로 입력하거나 비워 두세요.',
+    distanceHint: '러닝머신이나 자전거 계기판의 숫자를 입력하세요.',
+    note: '메모',
+    notePlaceholder: '메모 남기기',
+    added: '기록에 추가했어요',
+    updated: '기록을 수정했어요',
+  },
+};

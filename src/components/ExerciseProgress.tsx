@@ -1,0 +1,130 @@
+import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ExerciseId } from '@/domain/exercise/exercise';
+import {
+  setMeasures,
+  type DatedSetValues,
+  type SetMeasure,
+} from '@/domain/session/exerciseProgress';
+import { formatDuration } from '@/domain/units/duration';
+import { formatWeightValue } from '@/domain/units/weight';
+import { joinDetails } from '@/i18n/joinDetails';
+import { useDateFormatters } from '@/i18n/useDateFormatters';
+import { useExerciseHistory } from '@/queries/progress';
+import { useSettings } from '@/queries/settings';
+import { Card, Divider, ListCard } from '@/ui/Card';
+import { ColumnChart, useChartLayout } from '@/ui/ColumnChart';
+import { Column, Row } from '@/ui/Flex';
+import { IconTile } from '@/ui/IconTile';
+import { ListRow } from '@/ui/ListRow';
+import { QueryContent } from '@/ui/QueryContent';
+import { SectionHeader } from '@/ui/SectionHeader';
+import { SegmentedControl } from '@/ui/SegmentedControl';
+import { Statistic } from '@/ui/Statistic';
+import { Text } from '@/ui/Text';
+
+import { useMeasureFormatter } from './useMeasureFormatter';
+
+function BestSet({ bestSet }: { bestSet: DatedSetValues }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormatters();
+  const formatMeasure = useMeasureFormatter();
+  const figures = setMeasures.flatMap((measure) => {
+    const value = bestSet[measure];
+    return value === null ? [] : formatMeasure(measure, value);
+  });
+  const dateText = formatDate(bestSet.localDate, 'shortMonthDayYear');
+  return (
+    <Row gap="md" wraps>
+      <IconTile icon={Trophy} color="accentText" />
+      <Statistic
+        size="figure"
+        value={figures.join(' × ')}
+        label={joinDetails(t('progress.exercise.bestSet'), dateText)}
+      />
+    </Row>
+  );
+}
+
+function TrendChart({ sessionMaxima }: { sessionMaxima: DatedSetValues[] }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormatters();
+  const { weightUnit } = useSettings();
+  const formatMeasure = useMeasureFormatter();
+  const [selectedMeasure, setSelectedMeasure] = useState<SetMeasure | null>(null);
+  const measures = setMeasures.filter((key) =>
+    sessionMaxima.some((maxima) => maxima[key] !== null),
+  );
+  const measure = selectedMeasure ?? measures[0] ?? 'repCount';
+
+  function formatValue(value: number): string {
+    if (measure === 'weightKg') return formatWeightValue(value, weightUnit);
+    return measure === 'durationSec' ? formatDuration(value) : String(value);
+  }
+
+  const columns = sessionMaxima.flatMap(({ localDate, [measure]: value }) => {
+    if (value === null) return [];
+    return {
+      value,
+      valueText: formatValue(value),
+      axisText: formatDate(localDate, 'numericMonthDay'),
+      label: `${formatDate(localDate, 'monthDay')}: ${formatMeasure(measure, value)}`,
+    };
+  });
+  const title = t('progress.exercise.trend');
+  return (
+    <>
+      {measures.length > 1 && (
+        <SegmentedControl
+          label={title}
+          options={measures}
+          getTitle={(option) => t(`progress.exercise.measures.${option}`)}
+          value={measure}
+          onChange={setSelectedMeasure}
+        />
+      )}
+      <Column gap="xs">
+        <Text variant="label" color="textMuted">
+          {joinDetails(
+            title,
+            measure === 'weightKg' ? weightUnit : t(`progress.exercise.measures.${measure}`),
+          )}
+        </Text>
+        <ColumnChart label={title} columns={columns} highlightedIndex={columns.length - 1} />
+      </Column>
+    </>
+  );
+}
+
+/** A section, with its heading, for the user's best set and the trend over the latest sessions. */
+export function ExerciseProgress({ exerciseId }: { exerciseId: ExerciseId }): ReactElement {
+  const { t } = useTranslation();
+  const query = useExerciseHistory(exerciseId, useChartLayout().columnCount);
+  return (
+    <Column gap="md">
+      <SectionHeader title={t('progress.exercise.title')} />
+      <QueryContent query={query}>
+        {(history) =>
+          history === null ? (
+            <ListCard>
+              <ListRow
+                title={t('progress.exercise.emptyTitle')}
+                subtitle={t('progress.exercise.emptyMessage')}
+                leading={<IconTile icon={ChartColumn} color="textMuted" />}
+              />
+            </ListCard>
+          ) : (
+            <Card>
+              <BestSet bestSet={history.bestSet} />
+              <Divider />
+              <TrendChart sessionMaxima={history.sessionMaxima} />
+            </Card>
+          )
+        }
+      </QueryContent>
+    </Column>
+  );
+}

@@ -1,0 +1,64 @@
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getExercise } from '@/domain/exercise/catalog';
+import { findPersonalRecords, type PersonalRecord } from '@/domain/session/personalRecords';
+import type { Session } from '@/domain/session/session';
+import { joinDetails } from '@/i18n/joinDetails';
+import { useLanguage } from '@/i18n/useLanguage';
+import { usePreviousMaxima } from '@/queries/progress';
+import { Card } from '@/ui/Card';
+import { Column, Row } from '@/ui/Flex';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+
+import { useMeasureFormatter } from './useMeasureFormatter';
+
+function PersonalRecordRow({ record }: { record: PersonalRecord }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const formatMeasure = useMeasureFormatter();
+  const { measure, exerciseId, value, previousValue } = record;
+  return (
+    <Row gap="md" accessible>
+      <Column flex={1}>
+        <Text variant="rowTitle">
+          {exerciseId === null
+            ? t('workout.types.running')
+            : getExercise(exerciseId).name[language]}
+        </Text>
+        <Text variant="secondary" color="textMuted">
+          {joinDetails(
+            t(`progress.records.measures.${measure}`),
+            t('progress.records.previousValue', { value: formatMeasure(measure, previousValue) }),
+          )}
+        </Text>
+      </Column>
+      <Text variant="figure" maxFontSizeMultiplier={1.3}>
+        {formatMeasure(measure, value)}
+      </Text>
+    </Row>
+  );
+}
+
+/** The records that `session`, saved or not, set over the sessions before it. */
+export function PersonalRecordList({ session }: { session: Session }): ReactElement | null {
+  const { t } = useTranslation();
+  const { data: previousMaxima } = usePreviousMaxima(session);
+  const records = previousMaxima === undefined ? [] : findPersonalRecords(session, previousMaxima);
+  if (records.length === 0) return null;
+  return (
+    <Card>
+      <Row gap="sm">
+        <Icon icon={Trophy} size={18} color="accentText" />
+        <Text variant="secondaryStrong" color="accentText" role="heading">
+          {t('progress.records.title', { count: records.length })}
+        </Text>
+      </Row>
+      {records.map((record) => (
+        <PersonalRecordRow key={`${record.exerciseId}-${record.measure}`} record={record} />
+      ))}
+    </Card>
+  );
+}

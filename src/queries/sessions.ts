@@ -1,0 +1,30 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { findLatestSession } from '@/database/historyRepository';
+import {
+  correctSession,
+  deleteSession,
+  findSession,
+  type SessionCorrection,
+} from '@/database/sessionRepository';
+import type { Session, SessionHeader } from '@/domain/session/session';
+
+import { useDatabaseMutation, type DatabaseMutation } from './useDatabaseMutation';
+import { useDatabaseQuery } from './useDatabaseQuery';
+
+/** The result is null if the session was deleted. */
+export function useSession(sessionId: string): UseQueryResult<Session | null> {
+  return useDatabaseQuery(['session', sessionId], (executor) => findSession(executor, sessionId));
+}
+
+export function useLatestSession(): UseQueryResult<SessionHeader | null> {
+  return useDatabaseQuery(['latestSession'], findLatestSession);
+}
+
+export function useCorrectSession(): DatabaseMutation<SessionCorrection> {
+  return useDatabaseMutation(correctSession, { showsOwnError: true });
+}
+
+export function useDeleteSession(): DatabaseMutation<string> {
+  return useDatabaseMutation(deleteSession);
+}
