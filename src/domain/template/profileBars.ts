@@ -74,7 +74,8 @@ export function getProfileBars(
 ): ProfileBar[] {
   const bars = createBars(segments);
   if (bars.length <= maxBarCount) return bars;
-  const chunkSize = Math.ceil(bars.length / Math.floor(maxBarCount / 2));
+  // An even size keeps work and rest pairs together, so that the reduced bars still alternate.
+  const chunkSize = 2 * Math.ceil(bars.length / 2 / Math.floor(maxBarCount / 2));
   return Array.from({ length: Math.ceil(bars.length / chunkSize) }, (_, chunkIndex) =>
     bars.slice(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize),
   ).flatMap(reduceToHighAndLow);
