@@ -22,4 +22,6 @@ export const browserFiles: FileService = {
     const href = URL.createObjectURL(new Blob([content as BlobPart], { type: mimeType }));
     Object.assign(document.createElement('a'), { href, download: name }).click();
   },
+
+  deleteSharedFiles: async () => undefined,
 };

@@ -1,4 +1,5 @@
 import type { BeepKind, Services } from '@/services/services';
+import { systemClock } from '@/services/systemClock';
 
 import { browserFiles } from './browserFiles';
 import { browserSpeech } from './browserSpeech';
@@ -17,14 +18,7 @@ function playBeep(kind: BeepKind): void {
 export function createBrowserServices(scenarioName: string | null): Services {
   return {
     sqlite: createPersistentSqlite(),
-    clock: {
-      getNowMs: () => Date.now(),
-      getMonotonicMs: () => performance.now(),
-      scheduleTimeout(callback, delayMs) {
-        const timeoutId = setTimeout(callback, delayMs);
-        return () => clearTimeout(timeoutId);
-      },
-    },
+    clock: systemClock,
     speech: browserSpeech,
     audio: { beginCueGroup: async () => undefined, endCueGroup: async () => undefined, playBeep },
     haptics: { playPattern: (pattern) => console.info(`[haptic] ${pattern}`) },

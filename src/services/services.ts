@@ -55,6 +55,7 @@ export interface AudioService {
   beginCueGroup(options: { shouldDuck: boolean }): Promise<void>;
   /** Restores other audio. Safe to call when no group is in progress. */
   endCueGroup(): Promise<void>;
+  /** Audible only within a cue group. A beep lasts at most 400 ms. */
   playBeep(kind: BeepKind): void;
 }
 
@@ -97,6 +98,8 @@ export interface FileService {
   pickFile(options: { maxByteCount: number }): Promise<PickFileResult>;
   /** Opens the system share sheet. Resolves on cancellation too. */
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the cached copy that `shareFile` leaves for the receiving app. */
+  deleteSharedFiles(): Promise<void>;
 }
 
 /** Everything that the app needs from its host. Each entry point supplies an implementation. */

@@ -14,7 +14,7 @@ export interface FakeServicesOptions {
   sqlite?: Awaited<ReturnType<typeof createTestSqlite>>;
 }
 
-function createFakeAppState() {
+export function createFakeAppState() {
   let isForeground = true;
   const listeners = new Set<(isForeground: boolean) => void>();
   return {
@@ -60,6 +60,7 @@ export async function createFakeServices(options: FakeServicesOptions = {}) {
     files: {
       pickFile: jest.fn(async (): Promise<PickFileResult> => ({ status: 'canceled' })),
       shareFile: jest.fn(async (_file: SharedFile) => {}),
+      deleteSharedFiles: jest.fn(async () => {}),
     },
     createId() {
       idCount += 1;
