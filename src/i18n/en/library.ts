@@ -1,1 +1,33 @@
-export const library = {};
+export const library = {
+  title: 'Library',
+  workouts: 'Workouts',
+  levels: { beginner: 'Beginner', intermediate: 'Intermediate', advanced: 'Advanced' },
+  noMatch: { title: 'No workouts match', message: 'Turn off a filter to see more workouts.' },
+  estimatedDuration: 'Estimated time',
+  exercises: 'Exercises',
+  stages: 'Stages',
+  structure: {
+    title: 'What you’ll do',
+    repeat: 'Repeat {{count}} times',
+    betweenRepeats: 'between repeats',
+    rest: '{{count}} s rest',
+    roundCount_one: '{{count}} round',
+    roundCount_other: '{{count}} rounds',
+    setCount_one: '{{count}} set',
+    setCount_other: '{{count}} sets',
+    setRest: 'Extra rest between sets',
+  },
+  addToTemplates: 'Add to my templates',
+  added: 'Added to your templates',
+  alreadyAdded: 'In your templates',
+  speeds: {
+    title: 'Your speeds',
+    summary: 'Walk {{walkSpeed}} · easy run {{easyRunSpeed}}',
+    walkSpeedKmh: 'Walking speed',
+    easyRunSpeedKmh: 'Easy running speed',
+    explanation:
+      'An easy run is slow enough to talk in full sentences. You can change these any time in Settings, and a program you’re following changes with them.',
+    rangeError: 'Enter a speed from {{min}} to {{max}} {{unit}}.',
+    orderError: 'Your running speed must be faster than your walking speed.',
+  },
+};

@@ -1,1 +1,44 @@
-export const programs = {};
+export const programs = {
+  title: 'Programs',
+  length: '{{weekCount}} weeks · {{workoutsPerWeek}} days a week',
+  inProgress: 'In progress',
+  weeks: 'Weeks',
+  daysPerWeek: 'Days a week',
+  minutesEach: 'Minutes each',
+  week: 'Week {{weekNumber}}',
+  weekByWeek: 'Week by week',
+  timesPerWeek: '{{count}} times',
+  position: {
+    running: 'Week {{weekNumber}} · run {{workoutNumber}} of {{workoutsPerWeek}}',
+    strength: 'Week {{weekNumber}} · workout {{workoutNumber}} of {{workoutsPerWeek}}',
+    cycling: 'Week {{weekNumber}} · ride {{workoutNumber}} of {{workoutsPerWeek}}',
+  },
+  doneCount: '{{doneCount}} of {{workoutCount}} done',
+  upNext: 'Up next',
+  finished: 'You finished this program',
+  setUp: 'Set up this program',
+  setUpAgain: 'Do it again',
+  missed: 'You missed a workout on {{date}}.',
+  reschedule: 'Reschedule',
+  rescheduled: 'Moved to your next training days',
+  leave: {
+    action: 'Leave program',
+    title: 'Leave {{name}}?',
+    message_one:
+      '{{count}} open workout will be removed from your plan. Your history and templates stay.',
+    message_other:
+      '{{count}} open workouts will be removed from your plan. Your history and templates stay.',
+    done: 'You left the program',
+  },
+  setup: {
+    weekdays: 'Training days',
+    noWeekdays: 'Choose at least one day.',
+    restDayAdvice: 'This program works best on three days a week, with a rest day between them.',
+    slot: 'Time of day',
+    startDate: 'Start date',
+    preview: 'Your schedule',
+    previewSummary: '{{count}} workouts · ends {{endDate}}',
+    confirm: 'Add to my plan',
+    done: '{{count}} workouts added to your plan',
+  },
+};
