@@ -16,7 +16,7 @@ export type CoachStackParamList = {
 export type TabParamList = {
   Plan: undefined;
   Coach: NavigatorScreenParams<CoachStackParamList> | undefined;
-  Workout: { section: WorkoutSection } | undefined;
+  Workout: { section: WorkoutSection; isCreatingTemplate?: boolean } | undefined;
 };
 
 export type RootStackParamList = {

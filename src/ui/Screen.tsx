@@ -1,9 +1,6 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ComponentProps, PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, View, type ScrollViewProps, type ViewStyle } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewProps,
-} from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from './theme';
@@ -47,7 +44,9 @@ export function ScreenScrollView(scrollViewProps: ScrollViewProps): ReactElement
 const keyboardClearance = 64;
 
 /** A `ScreenScrollView` that keeps the focused field above the keyboard. */
-export function FormScrollView(scrollViewProps: KeyboardAwareScrollViewProps): ReactElement {
+export function FormScrollView(
+  scrollViewProps: ComponentProps<typeof KeyboardAwareScrollView>,
+): ReactElement {
   return (
     <KeyboardAwareScrollView
       bottomOffset={keyboardClearance}
