@@ -1,3 +1,4 @@
+import { StorageError } from '@/domain/storageError';
 import type { SqlConnection, SqlRow, SqlValue } from '@/services/services';
 
 export interface SqlExecutor {
@@ -13,6 +14,13 @@ export interface Database extends SqlExecutor {
   runTransaction<Result>(operation: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
 }
 
+/** The messages of SQLITE_CORRUPT and SQLITE_NOTADB, which are the same in every driver. */
+const corruptionPattern = /disk image is malformed|malformed database schema|not a database/;
+
+function rethrowDriverError(error: unknown): never {
+  throw corruptionPattern.test(String(error)) ? new StorageError('corrupt', String(error)) : error;
+}
+
 /**
  * Serializes all access to `connection`. Without the queue, a statement issued during a
  * transaction would join it and be rolled back with it.
@@ -20,7 +28,7 @@ export interface Database extends SqlExecutor {
 export function createDatabase(connection: SqlConnection): Database {
   const executor: SqlExecutor = {
     execute: <Row>(sql: string, parameters: readonly SqlValue[] = []) =>
-      connection.execute(sql, parameters) as Promise<Row[]>,
+      connection.execute(sql, parameters).catch(rethrowDriverError) as Promise<Row[]>,
   };
   let queueTail: Promise<unknown> = Promise.resolve();
 

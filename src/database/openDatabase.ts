@@ -1,3 +1,4 @@
+import { isStorageError, StorageError } from '@/domain/storageError';
 import type { SqliteService } from '@/services/services';
 
 import { createDatabase, type Database } from './database';
@@ -6,16 +7,15 @@ import { initialSchema } from './migrations/001-initialSchema';
 /** The statements at index N migrate the schema from version N to N + 1. */
 const migrations: readonly (readonly string[])[] = [initialSchema];
 
-export class NewerDatabaseError extends Error {
-  constructor(schemaVersion: number) {
-    super(`schema version ${schemaVersion} is newer than supported version ${migrations.length}`);
-  }
-}
-
 async function migrateDatabase(database: Database): Promise<void> {
   const [row] = await database.execute<{ user_version: number }>('PRAGMA user_version');
   const schemaVersion = row?.user_version ?? 0;
-  if (schemaVersion > migrations.length) throw new NewerDatabaseError(schemaVersion);
+  if (schemaVersion > migrations.length) {
+    throw new StorageError(
+      'newerVersion',
+      `schema version ${schemaVersion} is newer than supported version ${migrations.length}`,
+    );
+  }
 
   for (const [index, statements] of migrations.entries()) {
     if (index < schemaVersion) continue;
@@ -26,12 +26,20 @@ async function migrateDatabase(database: Database): Promise<void> {
   }
 }
 
+/**
+ * Rejects only with a `StorageError`. There is no integrity check, whose duration would grow with
+ * the data: the first statement that reads a corrupt page reports it.
+ */
 export async function openDatabase(
   sqlite: Pick<SqliteService, 'openConnection'>,
 ): Promise<Database> {
-  const database = createDatabase(await sqlite.openConnection());
-  // Foreign keys are off by default, and this PRAGMA has no effect inside a transaction.
-  await database.execute('PRAGMA foreign_keys = ON');
-  await migrateDatabase(database);
-  return database;
+  try {
+    const database = createDatabase(await sqlite.openConnection());
+    // Foreign keys are off by default, and this PRAGMA has no effect inside a transaction.
+    await database.execute('PRAGMA foreign_keys = ON');
+    await migrateDatabase(database);
+    return database;
+  } catch (error) {
+    throw isStorageError(error) ? error : new StorageError('unavailable', String(error));
+  }
 }

@@ -1,34 +1,48 @@
+import type { StoredSetting } from '@/domain/backup/backup';
 import type { Settings } from '@/domain/settings/settings';
 
 import type { SqlExecutor } from './database';
 import { selectRows, upsertRows, type Table } from './table';
 import type { WriteContext } from './writeContext';
 
-export interface SettingRow {
-  key: string;
-  valueJson: string;
-  updatedAt: number;
+const settingsTable: Table<Omit<StoredSetting, 'value'> & { valueJson: string }> = {
+  name: 'settings',
+  columns: { id: 'key', valueJson: 'value_json', updatedAt: 'updated_at' },
+};
+
+export async function listStoredSettings(executor: SqlExecutor): Promise<StoredSetting[]> {
+  const rows = await selectRows(executor, settingsTable);
+  return rows.map(({ id, valueJson, updatedAt }) => ({
+    id,
+    value: JSON.parse(valueJson) as unknown,
+    updatedAt,
+  }));
 }
 
-export const settingsTable: Table<SettingRow> = {
-  name: 'settings',
-  columns: { key: 'key', valueJson: 'value_json', updatedAt: 'updated_at' },
-};
+export function upsertStoredSettings(
+  transaction: SqlExecutor,
+  settings: readonly StoredSetting[],
+): Promise<void> {
+  const rows = settings.map((setting) => ({
+    ...setting,
+    valueJson: JSON.stringify(setting.value),
+  }));
+  return upsertRows(transaction, settingsTable, rows);
+}
 
 /** Only changed settings are stored, so that the others keep following the device's locale. */
 export async function getStoredSettings(executor: SqlExecutor): Promise<Partial<Settings>> {
-  const rows = await selectRows(executor, settingsTable);
-  return Object.fromEntries(rows.map((row) => [row.key, JSON.parse(row.valueJson) as unknown]));
+  const settings = await listStoredSettings(executor);
+  return Object.fromEntries(settings.map(({ id, value }) => [id, value]));
 }
 
 export function updateSettings(
   { transaction, nowMs }: WriteContext,
   changes: Partial<Settings>,
 ): Promise<void> {
-  const rows = Object.entries(changes).map(([key, value]) => ({
-    key,
-    valueJson: JSON.stringify(value),
-    updatedAt: nowMs,
-  }));
-  return upsertRows(transaction, settingsTable, rows);
+  const ids = Object.keys(changes) as (keyof Settings)[];
+  return upsertStoredSettings(
+    transaction,
+    ids.map((id) => ({ id, value: changes[id], updatedAt: nowMs })),
+  );
 }

@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '@/domain/splitIntoBatches';
 import type { SqlValue } from '@/services/services';
 
 import type { SqlExecutor } from './database';
@@ -26,6 +27,14 @@ function toSqlValue(value: unknown): SqlValue {
   return typeof value === 'boolean' ? Number(value) : (value as SqlValue);
 }
 
+/** Converts the boolean fields of `rows` in place. The keys of `rows` are field names. */
+export function decodeRows<Row>(table: Table<Row>, rows: Record<string, unknown>[]): Row[] {
+  for (const field of table.booleanFields ?? []) {
+    for (const row of rows) row[field] = row[field] === 1;
+  }
+  return rows as Row[];
+}
+
 /** `clauses` is the SQL that follows `FROM <table>`. */
 export async function selectRows<Row>(
   executor: SqlExecutor,
@@ -40,10 +49,16 @@ export async function selectRows<Row>(
     `SELECT ${columnList} FROM ${table.name} ${clauses}`,
     parameters,
   );
-  for (const field of table.booleanFields ?? []) {
-    for (const row of rows) row[field] = row[field] === 1;
+  return decodeRows(table, rows);
+}
+
+/** A loop, because `flatMap` is several times slower on the two million values of a restore. */
+function listParameters<Row>(rows: readonly Row[], fields: readonly Field<Row>[]): SqlValue[] {
+  const parameters: SqlValue[] = [];
+  for (const row of rows) {
+    for (const field of fields) parameters.push(toSqlValue(row[field]));
   }
-  return rows as Row[];
+  return parameters;
 }
 
 /** Inserts in batches, so `executor` must be a transaction unless there is only one row. */
@@ -57,24 +72,26 @@ export async function insertRows<Row>(
   const columnList = Object.values(table.columns).join(', ');
   const rowPlaceholder = `(${fields.map(() => '?').join(', ')})`;
   const batchSize = Math.floor(maxParameterCountPerInsert / fields.length);
-  for (let startIndex = 0; startIndex < rows.length; startIndex += batchSize) {
-    const batch = rows.slice(startIndex, startIndex + batchSize);
+  for (const batch of splitIntoBatches(rows, batchSize)) {
     const placeholders = batch.map(() => rowPlaceholder).join(', ');
     await executor.execute(
       `INSERT INTO ${table.name} (${columnList}) VALUES ${placeholders} ${conflictClause}`,
-      batch.flatMap((row) => fields.map((field) => toSqlValue(row[field]))),
+      listParameters(batch, fields),
     );
   }
 }
 
-/** Updates existing rows in place. INSERT OR REPLACE would run their ON DELETE actions. */
+/**
+ * Updates existing rows in place; INSERT OR REPLACE would run their ON DELETE actions. The first
+ * column of `table` must be its primary key. A conflict on another unique column is an error.
+ */
 export function upsertRows<Row>(
   executor: SqlExecutor,
   table: Table<Row>,
   rows: readonly NoInfer<Row>[],
 ): Promise<void> {
-  const assignments = Object.values<string>(table.columns)
-    .map((column) => `${column} = excluded.${column}`)
-    .join(', ');
-  return insertRows(executor, table, rows, `ON CONFLICT DO UPDATE SET ${assignments}`);
+  const [keyColumn, ...otherColumns] = Object.values<string>(table.columns);
+  const assignments = otherColumns.map((column) => `${column} = excluded.${column}`).join(', ');
+  const conflictClause = `ON CONFLICT (${keyColumn}) DO UPDATE SET ${assignments}`;
+  return insertRows(executor, table, rows, conflictClause);
 }

@@ -1,1 +1,123 @@
-export const backup = {};
+export const backup = {
+  sectionTitle: 'Your data',
+  lastBackup: 'Last backup: {{date}}',
+  lastBackupToday: 'Last backup: today, {{time}}',
+  noBackup: 'No backup yet',
+  number: '{{value, number}}',
+  recordKinds: {
+    templates: 'Templates',
+    planEntries: 'Plan entries',
+    sessions: 'Sessions',
+    enrollments: 'Programs',
+    settings: 'Settings',
+  },
+  export: {
+    title: 'Back up and export',
+    backupTitle: 'Full backup',
+    backupMessage:
+      'One file with your templates, plan, history, programs and settings. Restore it on this phone or a new one.',
+    createBackup: 'Create backup',
+    csvTitle: 'History spreadsheet',
+    csvSubtitle: 'CSV file',
+    csvMessage: 'One row for every set and interval, for Excel, Numbers or Google Sheets.',
+    csvEmpty: 'Available after your first session',
+    exportCsv: 'Export CSV',
+    preparing: 'Preparing the file…',
+    failed: 'The file couldn’t be created. Check your phone’s free storage and try again.',
+    advice:
+      'You choose where each file goes. Keep a backup somewhere other than this phone, such as a cloud drive.',
+  },
+  restore: {
+    title: 'Restore a backup',
+    promptTitle: 'Bring your workouts back',
+    promptMessage:
+      'Choose a backup made with this app. You’ll see what’s in it first, and nothing on this phone is deleted.',
+    chooseFile: 'Choose backup file',
+    chooseAnotherFile: 'Choose another file',
+    checking: 'Checking the file…',
+    backupDate: 'Backup of {{date}}',
+    contents: 'In this backup',
+    changeCount_one: '{{count, number}} to restore',
+    changeCount_other: '{{count, number}} to restore',
+    noChange: 'Nothing new',
+    mergeRule:
+      'Anything missing is added. Where this phone has the same item, the newer one is kept. Nothing is deleted.',
+    upToDate: 'This phone already has everything in this backup.',
+    confirm: 'Restore',
+    progress: 'Restoring…',
+    failed:
+      'The backup couldn’t be restored, and nothing was changed. Check your phone’s free storage and try again.',
+    doneTitle: 'Backup restored',
+    doneMessage: 'Your templates, plan and history are ready.',
+    unchanged: 'Your data hasn’t been changed.',
+    errors: {
+      tooLarge: {
+        title: 'This file is too large',
+        message: 'A backup can be up to {{megabyteCount}} MB. Check that you chose the right file.',
+      },
+      unreadable: {
+        title: 'This file couldn’t be read',
+        message: 'If it’s on a cloud drive, download it to this phone and choose it again.',
+      },
+      empty: {
+        title: 'This file is empty',
+        message: 'It may not have finished downloading. Copy it to this phone again.',
+      },
+      foreign: {
+        title: 'This isn’t a backup from this app',
+        message:
+          'Look for a .json file whose name starts with “workout-backup”. A CSV export can’t be restored.',
+      },
+      truncated: {
+        title: 'This backup is incomplete',
+        message:
+          'The file was cut off or damaged. Copy it to this phone again, or use another backup.',
+      },
+      newerVersion: {
+        title: 'This backup is from a newer version',
+        message: 'Update the app, then choose the file again.',
+      },
+      invalidValue: {
+        title: 'This backup is damaged',
+        message: 'It has a missing or invalid value at {{path}}. Try another backup.',
+      },
+    },
+  },
+  erase: {
+    action: 'Erase all data',
+    title: 'Erase all data?',
+    message:
+      'Your templates, plan, history and settings will be removed from this phone. This can’t be undone.',
+    backUpFirst: 'Create a backup first',
+    confirm: 'Erase everything',
+    progress: 'Erasing…',
+    failed: 'Erasing didn’t finish. Check your phone’s free storage and try again.',
+    done: 'All data erased',
+  },
+  csvColumns: {
+    date: 'Date',
+    startTime: 'Start time',
+    workout: 'Workout',
+    type: 'Type',
+    item: 'Exercise or interval',
+    setNumber: 'Set or repeat',
+    result: 'Result',
+    intensity: 'Intensity',
+    plannedSec: 'Planned time (s)',
+    actualSec: 'Time (s)',
+    plannedRepCount: 'Planned reps',
+    actualRepCount: 'Reps',
+    plannedWeight: 'Planned weight ({{weightUnit}})',
+    actualWeight: 'Weight ({{weightUnit}})',
+    plannedSpeed: 'Planned speed ({{speedUnit}})',
+    actualSpeed: 'Speed ({{speedUnit}})',
+    plannedIncline: 'Planned incline (%)',
+    actualIncline: 'Incline (%)',
+    cadence: 'Cadence (rpm)',
+    sessionStatus: 'Session status',
+    sessionSec: 'Session time (s)',
+    sessionDistance: 'Session distance ({{distanceUnit}})',
+    perceivedEffort: 'Effort (1-10)',
+    note: 'Note',
+  },
+};

@@ -1,3 +1,123 @@
 import type { backup as english } from '../en/backup';
 
-export const backup: typeof english = {};
+export const backup: typeof english = {
+  sectionTitle: '내 데이터',
+  lastBackup: '최근 백업: {{date}}',
+  lastBackupToday: '최근 백업: 오늘 {{time}}',
+  noBackup: '아직 백업이 없어요',
+  number: '{{value, number}}',
+  recordKinds: {
+    templates: '템플릿',
+    planEntries: '운동 계획',
+    sessions: '운동 기록',
+    enrollments: '프로그램',
+    settings: '설정',
+  },
+  export: {
+    title: '백업 및 내보내기',
+    backupTitle: '전체 백업',
+    backupMessage:
+      '템플릿, 계획, 기록, 프로그램, 설정을 파일 하나에 담아요. 이 휴대폰이나 새 휴대폰에서 복원할 수 있어요.',
+    createBackup: '백업 만들기',
+    csvTitle: '기록 스프레드시트',
+    csvSubtitle: 'CSV 파일',
+    csvMessage: '세트와 구간을 한 줄씩 정리해요. 엑셀, Numbers, 구글 시트에서 열 수 있어요.',
+    csvEmpty: '첫 운동을 기록하면 쓸 수 있어요',
+    exportCsv: 'CSV 내보내기',
+    preparing: '파일 준비 중…',
+    failed: '파일을 만들지 못했어요. 휴대폰 저장 공간을 확인하고 다시 시도해 주세요.',
+    advice:
+      '파일을 보낼 곳은 직접 골라요. 백업은 클라우드 드라이브처럼 이 휴대폰이 아닌 곳에 보관해 주세요.',
+  },
+  restore: {
+    title: '백업 복원',
+    promptTitle: '운동 기록을 되찾아요',
+    promptMessage:
+      '이 앱에서 만든 백업을 골라 주세요. 내용을 먼저 확인할 수 있고, 이 휴대폰의 데이터는 지워지지 않아요.',
+    chooseFile: '백업 파일 선택',
+    chooseAnotherFile: '다른 파일 선택',
+    checking: '파일 확인 중…',
+    backupDate: '{{date}} 백업',
+    contents: '백업 내용',
+    changeCount_one: '{{count, number}}개 복원 예정',
+    changeCount_other: '{{count, number}}개 복원 예정',
+    noChange: '새 항목 없음',
+    mergeRule:
+      '없는 항목은 추가하고, 같은 항목이 있으면 더 최근 것을 남겨요. 아무것도 삭제하지 않아요.',
+    upToDate: '이 백업의 내용은 이미 휴대폰에 모두 있어요.',
+    confirm: '복원하기',
+    progress: '복원 중…',
+    failed:
+      '복원하지 못했어요. 데이터는 그대로예요. 휴대폰 저장 공간을 확인하고 다시 시도해 주세요.',
+    doneTitle: '백업을 복원했어요',
+    doneMessage: '템플릿, 계획, 기록이 준비됐어요.',
+    unchanged: '데이터는 그대로 있어요.',
+    errors: {
+      tooLarge: {
+        title: '파일이 너무 커요',
+        message: '백업은 {{megabyteCount}}MB까지 복원할 수 있어요. 맞는 파일인지 확인해 주세요.',
+      },
+      unreadable: {
+        title: '파일을 읽지 못했어요',
+        message: '클라우드 드라이브에 있다면 휴대폰에 내려받은 뒤 다시 골라 주세요.',
+      },
+      empty: {
+        title: '파일이 비어 있어요',
+        message: '다운로드가 끝나지 않았을 수 있어요. 휴대폰에 다시 복사해 주세요.',
+      },
+      foreign: {
+        title: '이 앱의 백업이 아니에요',
+        message:
+          '이름이 “workout-backup”으로 시작하는 .json 파일을 찾아 주세요. CSV 파일은 복원할 수 없어요.',
+      },
+      truncated: {
+        title: '백업이 완전하지 않아요',
+        message: '파일이 중간에 잘렸거나 손상됐어요. 다시 복사하거나 다른 백업을 골라 주세요.',
+      },
+      newerVersion: {
+        title: '더 새로운 버전의 백업이에요',
+        message: '앱을 업데이트한 뒤 파일을 다시 골라 주세요.',
+      },
+      invalidValue: {
+        title: '백업이 손상됐어요',
+        message: '{{path}} 값이 없거나 올바르지 않아요. 다른 백업을 골라 주세요.',
+      },
+    },
+  },
+  erase: {
+    action: '모든 데이터 삭제',
+    title: '모든 데이터를 삭제할까요?',
+    message: '템플릿, 계획, 기록, 설정이 이 휴대폰에서 모두 지워져요. 되돌릴 수 없어요.',
+    backUpFirst: '먼저 백업 만들기',
+    confirm: '모두 삭제',
+    progress: '삭제 중…',
+    failed: '삭제를 마치지 못했어요. 휴대폰 저장 공간을 확인하고 다시 시도해 주세요.',
+    done: '모든 데이터를 삭제했어요',
+  },
+  csvColumns: {
+    date: '날짜',
+    startTime: '시작 시각',
+    workout: '운동',
+    type: '종류',
+    item: '동작·구간',
+    setNumber: '세트·반복',
+    result: '결과',
+    intensity: '강도',
+    plannedSec: '계획 시간(초)',
+    actualSec: '시간(초)',
+    plannedRepCount: '계획 횟수',
+    actualRepCount: '횟수',
+    plannedWeight: '계획 무게({{weightUnit}})',
+    actualWeight: '무게({{weightUnit}})',
+    plannedSpeed: '계획 속도({{speedUnit}})',
+    actualSpeed: '속도({{speedUnit}})',
+    plannedIncline: '계획 경사(%)',
+    actualIncline: '경사(%)',
+    cadence: '케이던스(rpm)',
+    sessionStatus: '운동 상태',
+    sessionSec: '총 운동 시간(초)',
+    sessionDistance: '총 거리({{distanceUnit}})',
+    perceivedEffort: '체감 강도(1-10)',
+    note: '메모',
+  },
+};

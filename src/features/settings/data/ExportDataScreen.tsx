@@ -1,7 +1,70 @@
+import DatabaseBackup from 'lucide-react-native/icons/database-backup';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Text } from '@/ui/Text';
+import { useExportCounts } from '@/queries/backup';
+import { Row } from '@/ui/Flex';
+import { NavigationBar } from '@/ui/NavigationBar';
+import { QueryContent } from '@/ui/QueryContent';
+import { Screen, ScreenScrollView } from '@/ui/Screen';
+import { Statistic } from '@/ui/Statistic';
+
+import { ExportCard } from './ExportCard';
+import { SafetyNote } from './SafetyNote';
+import { useBackupExport, useCsvExport } from './useFileExports';
+import { useLastBackupLabel } from './useLastBackupLabel';
+
+const countedKinds = ['templates', 'planEntries', 'sessions'] as const;
 
 export function ExportDataScreen(): ReactElement {
-  return <Text>UNBUILT ExportDataScreen</Text>;
+  const { t } = useTranslation();
+  const countsQuery = useExportCounts();
+  const lastBackupLabel = useLastBackupLabel();
+  const backupExport = useBackupExport();
+  const csvExport = useCsvExport();
+  return (
+    <Screen>
+      <NavigationBar title={t('backup.export.title')} />
+      <QueryContent query={countsQuery}>
+        {(counts) => (
+          <ScreenScrollView>
+            <ExportCard
+              icon={DatabaseBackup}
+              title={t('backup.export.backupTitle')}
+              subtitle={lastBackupLabel}
+              message={t('backup.export.backupMessage')}
+              button={{ title: t('backup.export.createBackup') }}
+              fileExport={backupExport}
+            >
+              <Row gap="md" wraps>
+                {countedKinds.map((kind) => (
+                  <Statistic
+                    key={kind}
+                    value={t('backup.number', { value: counts[kind] })}
+                    label={t(`backup.recordKinds.${kind}`)}
+                  />
+                ))}
+              </Row>
+            </ExportCard>
+            <ExportCard
+              icon={FileSpreadsheet}
+              title={t('backup.export.csvTitle')}
+              subtitle={t(
+                counts.sessions === 0 ? 'backup.export.csvEmpty' : 'backup.export.csvSubtitle',
+              )}
+              message={t('backup.export.csvMessage')}
+              button={{
+                title: t('backup.export.exportCsv'),
+                variant: 'secondary',
+                isDisabled: counts.sessions === 0,
+              }}
+              fileExport={csvExport}
+            />
+            <SafetyNote message={t('backup.export.advice')} />
+          </ScreenScrollView>
+        )}
+      </QueryContent>
+    </Screen>
+  );
 }

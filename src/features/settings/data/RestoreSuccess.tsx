@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { IconTile } from '@/ui/IconTile';
+import { ScreenScrollView } from '@/ui/Screen';
+
+export function RestoreSuccess(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ScreenScrollView>
+      <EmptyState
+        illustration={<IconTile icon={CircleCheck} color="success" size={72} />}
+        title={t('backup.restore.doneTitle')}
+        message={t('backup.restore.doneMessage')}
+      >
+        <Button
+          title={t('common.done')}
+          onPress={() => navigation.navigate('Tabs', undefined, { pop: true })}
+        />
+      </EmptyState>
+    </ScreenScrollView>
+  );
+}

@@ -1,0 +1,65 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { getLocalDate } from '@/domain/plan/localDate';
+import { speedUnitSymbols } from '@/domain/units/speed';
+import { useBulkReads, useRecordBackupTime } from '@/queries/backup';
+import { useSettings } from '@/queries/settings';
+import { serializeBackup } from '@/serialization/backup/serializeBackup';
+import { serializeHistoryCsv } from '@/serialization/csv/serializeHistoryCsv';
+import { useServices } from '@/services/ServicesContext';
+import { useSingleFlight } from '@/ui/useSingleFlight';
+
+/** There is no success state, because the share sheet does not report whether the file was saved. */
+export interface FileExport {
+  start: () => void;
+  isPending: boolean;
+  isError: boolean;
+}
+
+function useFileExport(exportFile: () => Promise<void>): FileExport {
+  const { mutateAsync, isPending, isError } = useMutation({
+    mutationFn: exportFile,
+    meta: { showsOwnError: true },
+  });
+  return { start: useSingleFlight(mutateAsync), isPending, isError };
+}
+
+export function useBackupExport(): FileExport {
+  const { files } = useServices();
+  const { readBackup } = useBulkReads();
+  const recordBackupTime = useRecordBackupTime();
+  return useFileExport(async () => {
+    const backup = await readBackup();
+    await files.shareFile({
+      name: `workout-backup-${getLocalDate(backup.createdAt)}.json`,
+      mimeType: 'application/json',
+      content: serializeBackup(backup),
+    });
+    recordBackupTime.mutate(backup.createdAt);
+  });
+}
+
+export function useCsvExport(): FileExport {
+  const { t } = useTranslation();
+  const { files, clock } = useServices();
+  const { listAllSessions } = useBulkReads();
+  const { appLanguage, distanceUnit, weightUnit } = useSettings();
+  return useFileExport(async () => {
+    const units = { distanceUnit, weightUnit, speedUnit: speedUnitSymbols[distanceUnit] };
+    const content = serializeHistoryCsv(await listAllSessions(), {
+      language: appLanguage,
+      distanceUnit,
+      weightUnit,
+      labels: {
+        columns: t('backup.csvColumns', { returnObjects: true, ...units }),
+        types: t('workout.types', { returnObjects: true }),
+        segmentKinds: t('workout.segmentKinds', { returnObjects: true }),
+        intensities: t('workout.intensities', { returnObjects: true }),
+        statuses: t('workout.statuses', { returnObjects: true }),
+      },
+    });
+    const name = `workout-history-${getLocalDate(clock.getNowMs())}.csv`;
+    await files.shareFile({ name, mimeType: 'text/csv', content });
+  });
+}
