@@ -54,5 +54,5 @@ export async function restorePlanEntries(
     const isUpcoming = sessionId === null && entry.date >= today;
     return isTemplateDeleted && isUpcoming ? [] : [{ ...entry, sessionId, updatedAt: nowMs }];
   });
-  await insertRows(transaction, planEntriesTable, restoredEntries);
+  await insertRows(transaction, planEntriesTable, restoredEntries, 'ON CONFLICT (id) DO NOTHING');
 }

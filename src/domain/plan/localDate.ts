@@ -36,6 +36,10 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
   return differenceInCalendarDays(parseLocalDate(endDate), parseLocalDate(startDate));
 }
 
+export function isSameYear(firstDate: LocalDate, secondDate: LocalDate): boolean {
+  return parseLocalDate(firstDate).getFullYear() === parseLocalDate(secondDate).getFullYear();
+}
+
 export function getWeekday(date: LocalDate): Weekday {
   return parseLocalDate(date).getDay() as Weekday;
 }

@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { Text } from '@/ui/Text';
+import { useToday } from '@/services/useToday';
+import { Screen } from '@/ui/Screen';
+
+import { CoachHeader } from './CoachHeader';
 
 export function CoachHomeScreen(): ReactElement {
-  return <Text>UNBUILT CoachHomeScreen</Text>;
+  const today = useToday();
+  return (
+    <Screen>
+      <CoachHeader today={today} />
+    </Screen>
+  );
 }

@@ -1,6 +1,8 @@
 export const coach = {
   history: 'History',
+  historyLinkLabel: 'Open History',
   settings: 'Settings',
+  browse: 'Browse',
   quickStart: 'Quick start',
   quickStartLabel: 'Quick start {{name}}',
   lastSession: 'Last session',

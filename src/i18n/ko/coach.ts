@@ -2,7 +2,9 @@ import type { coach as english } from '../en/coach';
 
 export const coach: typeof english = {
   history: '기록',
+  historyLinkLabel: '전체 기록 보기',
   settings: '설정',
+  browse: '둘러보기',
   quickStart: '바로 시작',
   quickStartLabel: '{{name}} 바로 시작',
   lastSession: '최근 운동',

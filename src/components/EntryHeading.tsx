@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Template } from '@/domain/template/template';
+import { joinDetails } from '@/i18n/joinDetails';
+import { Column, Row } from '@/ui/Flex';
+import { Text } from '@/ui/Text';
+
+import { TemplateTypeTile } from './TemplateTypeTile';
+
+interface EntryHeadingProps {
+  template: Template;
+  /** Follows the type name in the subtitle. */
+  detail: string;
+  trailing?: ReactNode;
+}
+
+/** The type tile, name and subtitle at the top of a plan entry's card. */
+export function EntryHeading({ template, detail, trailing }: EntryHeadingProps): ReactElement {
+  const { t } = useTranslation();
+  const { name, type } = template.definition;
+  return (
+    <Row gap="md">
+      <TemplateTypeTile type={type} />
+      <Column flex={1}>
+        <Text variant="rowTitle">{name}</Text>
+        <Text variant="secondary" color="textMuted">
+          {joinDetails(t(`workout.types.${type}`), detail)}
+        </Text>
+      </Column>
+      {trailing}
+    </Row>
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { LocalDate } from '@/domain/plan/localDate';
+import { useDateFormatters } from '@/i18n/useDateFormatters';
+import { IconButton } from '@/ui/IconButton';
+import { TitleHeader } from '@/ui/TitleHeader';
+
+export function CoachHeader({ today }: { today: LocalDate }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormatters();
+  const navigation = useNavigation();
+  return (
+    <TitleHeader
+      overline={formatDate(today, 'weekdayMonthDay')}
+      title={t('dates.today')}
+      actions={
+        <>
+          <IconButton
+            icon={ChartNoAxesColumn}
+            label={t('coach.history')}
+            onPress={() =>
+              navigation.navigate('Tabs', { screen: 'Coach', params: { screen: 'History' } })
+            }
+          />
+          <IconButton
+            icon={Settings}
+            label={t('coach.settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      }
+    />
+  );
+}

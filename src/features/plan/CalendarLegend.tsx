@@ -1,0 +1,43 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { slotAppearances } from '@/components/SlotLabel';
+import { slots } from '@/domain/plan/planEntry';
+import { Dot } from '@/ui/Dot';
+import { Row } from '@/ui/Flex';
+import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/tokens';
+
+import { slotDotSize } from './CalendarDay';
+import { DayTick } from './DayTick';
+
+function LegendItem({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
+  return (
+    <Row gap="xs">
+      {children}
+      <Text variant="caption" color="textMuted">
+        {title}
+      </Text>
+    </Row>
+  );
+}
+
+/** Hidden from screen readers, because the label of each day states the same in words. */
+export function CalendarLegend(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row aria-hidden justify="center" wraps style={styles.legend}>
+      {slots.map((slot) => (
+        <LegendItem key={slot} title={t(`workout.slots.${slot}`)}>
+          <Dot color={slotAppearances[slot].color} size={slotDotSize} />
+        </LegendItem>
+      ))}
+      <LegendItem title={t('plan.calendar.completions.full')}>
+        <DayTick isFull />
+      </LegendItem>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ legend: { columnGap: spacing.lg } });
