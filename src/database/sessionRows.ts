@@ -15,7 +15,7 @@ function addChildKeys<Child>(
   sessionId: string,
   children: readonly Child[],
 ): (SessionChildKey & Child)[] {
-  return children.map((child, sortOrder) => ({ ...child, sessionId, sortOrder }));
+  return children.map((child, sortOrder) => ({ sessionId, sortOrder, ...child }));
 }
 
 function removeChildKeys<Row extends SessionChildKey>(
