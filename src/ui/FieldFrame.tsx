@@ -57,13 +57,13 @@ export function FieldFrame({
   );
 }
 
-const borderWidth = 2;
+export const fieldBorderWidth = 2;
 
 const useStyles = createThemedStyles((colors) => ({
   frame: {
-    paddingHorizontal: spacing.md - borderWidth,
-    paddingVertical: spacing.sm - borderWidth,
-    borderWidth,
+    paddingHorizontal: spacing.md - fieldBorderWidth,
+    paddingVertical: spacing.sm - fieldBorderWidth,
+    borderWidth: fieldBorderWidth,
     borderColor: 'transparent',
     borderRadius: radii.field,
     backgroundColor: colors.surfaceRaised,

@@ -1,51 +1,21 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { DurationText } from '@/domain/units/duration';
 
 import { FieldFrame, useFieldFocus } from './FieldFrame';
+import { getFigureWidth, getMinFieldWidth, unitGap, useFieldMetrics } from './fieldMetrics';
 import { Row } from './Flex';
 import { Input, type InputProps } from './Input';
 import { Text } from './Text';
-import { maxFontScale, typography } from './tokens';
-
-const digitWidthEm = 0.48;
-const separatorWidthEm = 0.22;
-const caretWidth = 2;
-
-const regularSizes = { figureFontSize: 26, unitFontSize: 14, padding: 10, minWidth: 72 };
-const compactSizes = { figureFontSize: 22, unitFontSize: 12, padding: 5, minWidth: 56 };
-/** Below this, three regular fields in a card cannot hold "12.0 km/h". */
-const minRegularWindowWidth = 375;
-
-interface FieldMetrics {
-  figureFontSize: number;
-  unitFontSize: number;
-  fontScale: number;
-  frameStyle: ViewStyle;
-}
-
-function useFieldMetrics(): FieldMetrics {
-  const window = useWindowDimensions();
-  const fontScale = Math.min(window.fontScale, maxFontScale);
-  const { figureFontSize, unitFontSize, padding, minWidth } =
-    window.width < minRegularWindowWidth ? compactSizes : regularSizes;
-  // A common basis gives the fields of a row equal widths. Enlarged text gets a wider one, so
-  // that the row wraps before a unit overflows.
-  const flexBasis = minWidth * (fontScale > 1 ? fontScale * 1.4 : 1);
-  const frameStyle = { flexGrow: 1, flexBasis, paddingHorizontal: padding };
-  return { figureFontSize, unitFontSize, fontScale, frameStyle };
-}
+import { typography } from './tokens';
 
 /** As wide as its text, so that the unit or colon directly follows the number. */
-function FigureInput({ value = '', style, ...inputProps }: InputProps): ReactElement {
-  const { figureFontSize: fontSize, fontScale } = useFieldMetrics();
-  const separatorCount = value.match(/[.,]/g)?.length ?? 0;
-  const digitCount = Math.max(1, value.length - separatorCount);
-  const widthEm = digitCount * digitWidthEm + separatorCount * separatorWidthEm;
-  const width = Math.ceil(widthEm * fontSize * fontScale) + caretWidth;
-  return <Input value={value} style={[styles.input, { fontSize, width }, style]} {...inputProps} />;
+export function FigureInput({ value = '', style, ...inputProps }: InputProps): ReactElement {
+  const metrics = useFieldMetrics();
+  const sizeStyle = { fontSize: metrics.figureFontSize, width: getFigureWidth(value, metrics) };
+  return <Input value={value} style={[styles.input, sizeStyle, style]} {...inputProps} />;
 }
 
 interface FieldProps<Value> {
@@ -72,7 +42,7 @@ export function NumberField({
   unit,
   allowsDecimal = false,
 }: NumberFieldProps): ReactElement {
-  const { frameStyle, unitFontSize } = useFieldMetrics();
+  const metrics = useFieldMetrics();
   const { focusHandlers, inputRef, isFocused } = useFieldFocus();
   return (
     <FieldFrame
@@ -80,7 +50,7 @@ export function NumberField({
       inputRef={inputRef}
       isFocused={isFocused}
       isInvalid={errorMessage !== undefined}
-      style={frameStyle}
+      style={[metrics.frameStyle, { minWidth: getMinFieldWidth(value, unit ?? '', metrics) }]}
     >
       <Row align="baseline" style={styles.valueWithUnit}>
         <FigureInput
@@ -94,7 +64,7 @@ export function NumberField({
           {...focusHandlers}
         />
         {unit !== undefined && (
-          <Text variant="secondary" color="textMuted" style={{ fontSize: unitFontSize }}>
+          <Text variant="secondary" color="textMuted" style={{ fontSize: metrics.unitFontSize }}>
             {unit}
           </Text>
         )}
@@ -164,6 +134,6 @@ export function FieldRow({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   input: { ...typography.figure, lineHeight: undefined, minHeight: 32, flexShrink: 1 },
-  valueWithUnit: { gap: 2 },
+  valueWithUnit: { gap: unitGap },
   secondsInput: { flexGrow: 1, marginLeft: 1 },
 });

@@ -8,7 +8,7 @@ import type {
 } from './template';
 import { getExercise } from '../exercise/catalog';
 
-const defaultIntensityByKind: Record<SegmentKind, Intensity> = {
+export const defaultIntensityByKind: Record<SegmentKind, Intensity> = {
   work: 'hard',
   steady: 'moderate',
   warmup: 'easy',

@@ -1,7 +1,27 @@
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Text } from '@/ui/Text';
+import { IconButton } from '@/ui/IconButton';
+
+import { TypePicker } from './list/TypePicker';
+import { useTypePickerState } from './list/useTypePickerState';
+import { useZwoImport } from './zwoImport/useZwoImport';
 
 export function CreateTemplateButton(): ReactElement {
-  return <Text>UNBUILT CreateTemplateButton</Text>;
+  const { t } = useTranslation();
+  const { isOpen, openPicker, closePicker } = useTypePickerState();
+  const { startImport, sheet: importSheet } = useZwoImport();
+  return (
+    <>
+      <IconButton
+        icon={Plus}
+        label={t('templates.newTemplate')}
+        variant="primary"
+        onPress={openPicker}
+      />
+      {isOpen && <TypePicker onImport={startImport} onClose={closePicker} />}
+      {importSheet}
+    </>
+  );
 }

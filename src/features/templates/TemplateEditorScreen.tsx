@@ -1,7 +1,82 @@
-import type { ReactElement } from 'react';
+import { useFormik } from 'formik';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useAnimatedRef } from 'react-native-reanimated';
 
-import { Text } from '@/ui/Text';
+import { useSettings } from '@/queries/settings';
+import type { RootScreenProps } from '@/routes';
+import { FieldError } from '@/ui/FieldError';
+import { FormScrollView, Screen } from '@/ui/Screen';
+import { screenMargin, spacing } from '@/ui/tokens';
+import { UnsavedChangesGuard } from '@/ui/UnsavedChangesGuard';
 
-export function TemplateEditorScreen(): ReactElement {
-  return <Text>UNBUILT TemplateEditorScreen</Text>;
+import { EditorNavigationBar } from './editor/EditorNavigationBar';
+import { EditorTotals } from './editor/EditorTotals';
+import { NameField } from './editor/NameField';
+import { useSaveTemplate } from './editor/useSaveTemplate';
+import { createFormValues } from './form/createFormValues';
+import { parseFormValues } from './form/parseFormValues';
+import { validateForm } from './form/validateForm';
+import { StagesFields } from './stages/StagesFields';
+import { StrengthFields } from './strength/StrengthFields';
+import { TabataFields } from './tabata/TabataFields';
+
+/**
+ * Formik's context would render every field on each keystroke. The values are passed as props to
+ * memoized cards instead, together with `setFieldValue`, whose identity is stable.
+ */
+export function TemplateEditorScreen({ route }: RootScreenProps<'TemplateEditor'>): ReactElement {
+  const { templateId, initialDefinition, hasUnsavedContent = false } = route.params;
+  const { t } = useTranslation();
+  const settings = useSettings();
+  const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
+  const { saveTemplate, isSaved, hasFailed } = useSaveTemplate(templateId);
+  const [initialValues] = useState(() => createFormValues(initialDefinition));
+
+  const { values, dirty, isSubmitting, setFieldValue, submitForm } = useFormik({
+    initialValues,
+    validate: (submittedValues) => validateForm(t, submittedValues, settings).errors,
+    // Formik validates asynchronously, but the totals need the result in the keystroke's render.
+    validateOnChange: false,
+    onSubmit: (submittedValues, { setSubmitting }) =>
+      saveTemplate(parseFormValues(submittedValues, settings), () => setSubmitting(false)),
+  });
+  const { definition, errors } = validateForm(t, values, settings);
+  const [firstError] = Object.values(errors);
+  const fieldsProps = { setField: setFieldValue, scrollRef };
+
+  return (
+    <Screen>
+      <EditorNavigationBar
+        type={values.type}
+        canSave={firstError === undefined && !isSubmitting}
+        onSave={submitForm}
+      />
+      <EditorTotals definition={definition} errorMessage={firstError} />
+      {hasFailed && (
+        <View style={styles.saveError}>
+          <FieldError message={t('common.writeFailed')} />
+        </View>
+      )}
+      <FormScrollView ref={scrollRef}>
+        <NameField
+          initialName={initialValues.name}
+          isInvalid={errors.name !== undefined}
+          setField={setFieldValue}
+        />
+        {values.type === 'strength' && <StrengthFields values={values} {...fieldsProps} />}
+        {(values.type === 'running' || values.type === 'cycling') && (
+          <StagesFields values={values} {...fieldsProps} />
+        )}
+        {values.type === 'tabata' && <TabataFields values={values} {...fieldsProps} />}
+      </FormScrollView>
+      <UnsavedChangesGuard hasChanges={dirty || hasUnsavedContent} isSaved={isSaved} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  saveError: { paddingHorizontal: screenMargin, paddingBottom: spacing.sm },
+});

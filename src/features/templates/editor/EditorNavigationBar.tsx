@@ -1,0 +1,29 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { TemplateType } from '@/domain/template/template';
+import { Button } from '@/ui/Button';
+import { NavigationBar } from '@/ui/NavigationBar';
+
+interface EditorNavigationBarProps {
+  type: TemplateType;
+  canSave: boolean;
+  onSave: () => void;
+}
+
+export const EditorNavigationBar = memo(function EditorNavigationBar({
+  type,
+  canSave,
+  onSave,
+}: EditorNavigationBarProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <NavigationBar
+      title={t(`workout.types.${type}`)}
+      dismissal="close"
+      actions={
+        <Button title={t('common.save')} size="small" isDisabled={!canSave} onPress={onSave} />
+      }
+    />
+  );
+});

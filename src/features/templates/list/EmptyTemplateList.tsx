@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ProfileIllustration } from '@/components/ProfileIllustration';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { ScreenScrollView } from '@/ui/Screen';
+
+import { useTypePickerState } from './useTypePickerState';
+
+interface EmptyTemplateListProps {
+  title: string;
+  message: string;
+}
+
+export function EmptyTemplateList({ title, message }: EmptyTemplateListProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { openPicker } = useTypePickerState();
+  return (
+    <ScreenScrollView>
+      <EmptyState illustration={<ProfileIllustration />} title={title} message={message}>
+        <Button title={t('workout.createTemplate')} icon={Plus} onPress={openPicker} />
+        <Button
+          title={t('workout.browseLibrary')}
+          variant="secondary"
+          onPress={() => navigation.navigate('WorkoutLibrary')}
+        />
+      </EmptyState>
+    </ScreenScrollView>
+  );
+}

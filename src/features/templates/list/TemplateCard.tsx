@@ -1,0 +1,51 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { TemplateOverview } from '@/components/TemplateOverview';
+import { useTemplateSummary } from '@/components/useTemplateSummary';
+import type { Template } from '@/domain/template/template';
+import { TouchableCard } from '@/ui/Card';
+import { IconButton } from '@/ui/IconButton';
+import { spacing } from '@/ui/tokens';
+
+interface TemplateCardProps {
+  template: Template;
+  onPress: (template: Template) => void;
+  onOpenMenu: (template: Template) => void;
+}
+
+/** The menu button overlays the card, because a screen reader cannot reach a nested control. */
+export const TemplateCard = memo(function TemplateCard({
+  template,
+  onPress,
+  onOpenMenu,
+}: TemplateCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { definition } = template;
+  const { subtitle } = useTemplateSummary(definition);
+  return (
+    <View>
+      <TouchableCard
+        label={definition.name}
+        accessibilityHint={subtitle}
+        onPress={() => onPress(template)}
+      >
+        <TemplateOverview definition={definition} trailing={<View style={styles.menuSpacer} />} />
+      </TouchableCard>
+      <IconButton
+        icon={Ellipsis}
+        label={t('common.moreActions', { name: definition.name })}
+        variant="plain"
+        onPress={() => onOpenMenu(template)}
+        style={styles.menuButton}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  menuSpacer: { width: spacing.md },
+  menuButton: { position: 'absolute', top: 18, right: spacing.xs },
+});

@@ -1,0 +1,94 @@
+import { memo, useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/ui/Card';
+import { SwitchRow } from '@/ui/SwitchRow';
+import { spacing } from '@/ui/tokens';
+
+import { GroupHeader } from './GroupHeader';
+import { GroupInterval } from './GroupInterval';
+import { IntervalMenu } from './IntervalMenu';
+import type { GroupValues, IntervalValues, StagesValues } from '../form/formValues';
+import { getGroupTitle, getIntervalTitle } from '../form/groups';
+import { replaceItem, type UpdateItems } from '../form/keyedItems';
+
+interface GroupCardProps {
+  type: StagesValues['type'];
+  group: GroupValues;
+  groupIndex: number;
+  updateGroups: UpdateItems<GroupValues>;
+  onOpenMenu: (groupKey: string) => void;
+}
+
+export const GroupCard = memo(function GroupCard({
+  type,
+  group,
+  groupIndex,
+  updateGroups,
+  onOpenMenu,
+}: GroupCardProps): ReactElement {
+  const { t } = useTranslation();
+  const [menuKey, setMenuKey] = useState<string | null>(null);
+  const { key: groupKey, intervals } = group;
+  const menuInterval = intervals.find(({ key }) => key === menuKey);
+  const title = getGroupTitle(t, group, groupIndex);
+
+  const updateIntervals = useCallback<UpdateItems<IntervalValues>>(
+    (getIntervals) =>
+      updateGroups((groups) =>
+        groups.map((item) =>
+          item.key === groupKey ? { ...item, intervals: getIntervals(item.intervals) } : item,
+        ),
+      ),
+    [groupKey, updateGroups],
+  );
+
+  function changeGroup(changes: Partial<GroupValues>): void {
+    updateGroups((groups) => replaceItem(groups, { ...group, ...changes }));
+  }
+
+  return (
+    <Card style={styles.card}>
+      <GroupHeader
+        type={type}
+        group={group}
+        title={title}
+        onChangeRepeatCount={(repeatCount) => changeGroup({ repeatCount })}
+        onOpenMenu={onOpenMenu}
+      />
+      {intervals.map((interval) => (
+        <GroupInterval
+          key={interval.key}
+          interval={interval}
+          title={getIntervalTitle(t, intervals, interval)}
+          groupTitle={title}
+          updateIntervals={updateIntervals}
+          onOpenMenu={setMenuKey}
+        />
+      ))}
+      {intervals.at(-1)?.role === 'recovery' && (
+        <View style={styles.switchRow}>
+          <SwitchRow
+            title={t('templates.stages.skipLastRecovery')}
+            value={group.skipLastRecovery}
+            onChange={(skipLastRecovery) => changeGroup({ skipLastRecovery })}
+          />
+        </View>
+      )}
+      {menuInterval !== undefined && (
+        <IntervalMenu
+          interval={menuInterval}
+          intervals={intervals}
+          updateIntervals={updateIntervals}
+          onClose={() => setMenuKey(null)}
+        />
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingTop: spacing.md },
+  switchRow: { marginTop: -spacing.sm, marginBottom: -spacing.md },
+});

@@ -1,0 +1,85 @@
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { templateLimits } from '@/domain/template/limits';
+import type { SheetAction } from '@/ui/ActionSheet';
+
+import { AddGroupButtons } from './AddGroupButtons';
+import { DistanceUnitRow } from './DistanceUnitRow';
+import { GroupCard } from './GroupCard';
+import { OuterStageCard } from './OuterStageCard';
+import type { EditorFieldsProps } from '../editor/editorFieldsProps';
+import { ItemMenu } from '../editor/ItemMenu';
+import { SortableList } from '../editor/SortableList';
+import { createDefaultIntervalValues } from '../form/createFormValues';
+import type { GroupValues, StagesValues } from '../form/formValues';
+import { getGroupTitle } from '../form/groups';
+import { replaceItem, type UpdateItems } from '../form/keyedItems';
+
+/** The editor of both running and cycling. */
+export function StagesFields({
+  values: { type, warmup, groups, cooldown },
+  setField,
+  scrollRef,
+}: EditorFieldsProps<StagesValues>): ReactElement {
+  const { t } = useTranslation();
+  const [menuKey, setMenuKey] = useState<string | null>(null);
+  const menuGroup = groups.find(({ key }) => key === menuKey);
+  const outerStageCount = [warmup, cooldown].filter((interval) => interval !== null).length;
+  const maxGroupCount = templateLimits.itemCount.max - outerStageCount;
+  const canAdd = groups.length < maxGroupCount;
+  const outerStageProps = { type, canAdd, setField };
+
+  const updateGroups = useCallback<UpdateItems<GroupValues>>(
+    (getGroups) => setField('groups', getGroups),
+    [setField],
+  );
+
+  function addInterval(group: GroupValues): void {
+    const role = group.intervals.at(-1)?.role === 'recovery' ? 'work' : 'recovery';
+    const intervals = [...group.intervals, createDefaultIntervalValues(type, role)];
+    updateGroups((currentGroups) => replaceItem(currentGroups, { ...group, intervals }));
+  }
+
+  function getLeadingActions(group: GroupValues): SheetAction[] {
+    if (group.intervals.length >= templateLimits.intervalsPerGroup.max) return [];
+    const title = t('templates.stages.add.interval');
+    return [{ title, icon: ListPlus, onPress: () => addInterval(group) }];
+  }
+
+  return (
+    <>
+      {type === 'running' && <DistanceUnitRow />}
+      <OuterStageCard kind="warmup" interval={warmup} {...outerStageProps} />
+      <SortableList
+        items={groups}
+        updateItems={updateGroups}
+        scrollRef={scrollRef}
+        renderItem={(group, groupIndex) => (
+          <GroupCard
+            type={type}
+            group={group}
+            groupIndex={groupIndex}
+            updateGroups={updateGroups}
+            onOpenMenu={setMenuKey}
+          />
+        )}
+      />
+      <AddGroupButtons type={type} canAdd={canAdd} updateGroups={updateGroups} />
+      <OuterStageCard kind="cooldown" interval={cooldown} {...outerStageProps} />
+      {menuGroup !== undefined && (
+        <ItemMenu
+          title={getGroupTitle(t, menuGroup, groups.indexOf(menuGroup))}
+          item={menuGroup}
+          items={groups}
+          updateItems={updateGroups}
+          maxCount={maxGroupCount}
+          isRemovable={groups.length > 1}
+          leadingActions={getLeadingActions(menuGroup)}
+          onClose={() => setMenuKey(null)}
+        />
+      )}
+    </>
+  );
+}
