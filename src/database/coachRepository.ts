@@ -8,16 +8,25 @@ import { findNextPlannedWorkout, listPlannedWorkouts } from './planQueries';
 import { selectTemplates } from './selectTemplates';
 
 const maxQuickStartCount = 10;
+/** Bounds the cost of ranking, however many templates and sessions there are. */
+const recentSessionCount = 200;
 
-/** The user's own templates: most recently used first, then unused ones from the newest. */
+/** The user's own templates: most recently used first, then the others from the newest. */
 function listQuickStartTemplates(executor: SqlExecutor): Promise<Template[]> {
   return selectTemplates(
     executor,
-    `WHERE is_deleted = 0 AND enrollment_id IS NULL
-      ORDER BY (SELECT max(started_at) FROM sessions WHERE template_id = templates.id) DESC,
-        created_at DESC, rowid
+    `LEFT JOIN (
+        SELECT template_id, max(started_at) AS last_used_at
+        FROM (
+          SELECT template_id, started_at FROM sessions
+          ORDER BY local_date DESC, started_at DESC LIMIT ?
+        )
+        GROUP BY template_id
+      ) ON template_id = id
+      WHERE is_deleted = 0 AND enrollment_id IS NULL
+      ORDER BY last_used_at DESC, created_at DESC, templates.rowid
       LIMIT ?`,
-    [maxQuickStartCount],
+    [recentSessionCount, maxQuickStartCount],
   );
 }
 

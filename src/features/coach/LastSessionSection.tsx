@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SessionRow } from '@/components/SessionRow';
+import type { LocalDate } from '@/domain/plan/localDate';
+import type { SessionHeader } from '@/domain/session/session';
+import { Button } from '@/ui/Button';
+import { ListCard } from '@/ui/Card';
+import { SectionHeader } from '@/ui/SectionHeader';
+
+interface LastSessionSectionProps {
+  session: SessionHeader;
+  today: LocalDate;
+}
+
+export function LastSessionSection({ session, today }: LastSessionSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <SectionHeader
+        title={t('coach.lastSession')}
+        action={
+          <Button
+            title={t('coach.history')}
+            label={t('coach.historyLinkLabel')}
+            variant="link"
+            size="small"
+            onPress={() =>
+              navigation.navigate('Tabs', { screen: 'Coach', params: { screen: 'History' } })
+            }
+          />
+        }
+      />
+      <ListCard>
+        <SessionRow
+          session={session}
+          today={today}
+          onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
+        />
+      </ListCard>
+    </>
+  );
+}
