@@ -1,7 +1,29 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Text } from '@/ui/Text';
+import { NavigationBar } from '@/ui/NavigationBar';
+import { Screen, ScreenScrollView } from '@/ui/Screen';
+
+import { AboutSection } from './AboutSection';
+import { DataSettingsSection } from './data/DataSettingsSection';
+import { DisplaySection } from './DisplaySection';
+import { UnitsSection } from './UnitsSection';
+import { VoiceSection } from './VoiceSection';
+import { WorkoutSection } from './WorkoutSection';
 
 export function SettingsScreen(): ReactElement {
-  return <Text>UNBUILT SettingsScreen</Text>;
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <NavigationBar title={t('settings.title')} />
+      <ScreenScrollView>
+        <VoiceSection />
+        <WorkoutSection />
+        <UnitsSection />
+        <DisplaySection />
+        <DataSettingsSection />
+        <AboutSection />
+      </ScreenScrollView>
+    </Screen>
+  );
 }

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { speechRateRange } from '@/domain/settings/settings';
+import { ControlRow } from '@/ui/ControlRow';
+import { Stepper } from '@/ui/Stepper';
+import { Text } from '@/ui/Text';
+
+interface SpeechRateRowProps {
+  value: number;
+  onChange: (speechRate: number) => void;
+}
+
+export function SpeechRateRow({ value, onChange }: SpeechRateRowProps): ReactElement {
+  const { t } = useTranslation();
+  const title = t('settings.voice.rate');
+  return (
+    <ControlRow title={title}>
+      <Stepper label={title} value={value} range={speechRateRange} step={0.1} onChange={onChange}>
+        <Text variant="figure" aria-live="polite">{`${value.toFixed(1)}×`}</Text>
+      </Stepper>
+    </ControlRow>
+  );
+}

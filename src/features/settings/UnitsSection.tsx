@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DistanceUnitToggle } from '@/components/DistanceUnitToggle';
+import { weightUnits } from '@/domain/units/weight';
+import { useSettings, useUpdateSettings } from '@/queries/settings';
+import { ListCard } from '@/ui/Card';
+import { ControlRow } from '@/ui/ControlRow';
+import { GroupLabel } from '@/ui/SectionHeader';
+import { SegmentedControl } from '@/ui/SegmentedControl';
+
+import { PersonalSpeedsRow } from './PersonalSpeedsRow';
+
+export function UnitsSection(): ReactElement {
+  const { t } = useTranslation();
+  const settings = useSettings();
+  const updateSettings = useUpdateSettings();
+  return (
+    <>
+      <GroupLabel title={t('settings.units.group')} />
+      <ListCard>
+        <ControlRow title={t('workout.measures.distance')}>
+          <DistanceUnitToggle
+            value={settings.distanceUnit}
+            onChange={(distanceUnit) => updateSettings({ distanceUnit })}
+          />
+        </ControlRow>
+        <ControlRow title={t('workout.measures.weight')}>
+          <SegmentedControl
+            label={t('settings.units.weightUnit')}
+            options={weightUnits}
+            getTitle={(unit) => unit}
+            value={settings.weightUnit}
+            onChange={(weightUnit) => updateSettings({ weightUnit })}
+          />
+        </ControlRow>
+        <PersonalSpeedsRow />
+      </ListCard>
+    </>
+  );
+}
