@@ -1,7 +1,104 @@
-import type { ReactElement } from 'react';
+import { useFormik, type FormikErrors } from 'formik';
+import type { TFunction } from 'i18next';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import { useCallback, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
+import { DistanceUnitToggle } from '@/components/DistanceUnitToggle';
+import { formatMinutesAndSeconds } from '@/domain/units/duration';
+import { getPaceRangeSec } from '@/domain/units/pace';
+import { formatSpeedValue, speedUnitSymbols } from '@/domain/units/speed';
+import { formatSpeedRangeError } from '@/i18n/formatSpeedRangeError';
+import { useSettings, useUpdateSettings } from '@/queries/settings';
+import { Card } from '@/ui/Card';
+import { FieldError } from '@/ui/FieldError';
+import { Row } from '@/ui/Flex';
+import { Icon } from '@/ui/Icon';
+import { FormScrollView } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
+import { CalculatorField } from './CalculatorField';
+import { describeFinishTimes } from './finishTimes';
+import {
+  getFieldText,
+  normalizeEntry,
+  parseEntrySpeedKmh,
+  type PaceEntry,
+  type PaceField,
+} from './paceEntry';
+import { ReferenceTable } from './ReferenceTable';
+
+function validateEntry(entry: PaceEntry, t: TFunction): FormikErrors<PaceEntry> {
+  const { field, text, unit } = entry;
+  if (text.trim() === '' || parseEntrySpeedKmh(entry) !== null) return {};
+  if (field === 'speed') return { text: formatSpeedRangeError(unit, t) };
+  const { min, max } = getPaceRangeSec(unit);
+  const range = { min: formatMinutesAndSeconds(min), max: formatMinutesAndSeconds(max) };
+  return { text: t('pace.invalidPace', range) };
+}
+
 export function PaceCalculator(): ReactElement {
-  return <Text>UNBUILT PaceCalculator</Text>;
+  const { t } = useTranslation();
+  const { distanceUnit: unit } = useSettings();
+  const updateSettings = useUpdateSettings();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const form = useFormik<PaceEntry>({
+    initialValues: { field: 'speed', text: '', unit },
+    validate: (entry) => validateEntry(entry, t),
+    // The result is live, so there is nothing to submit.
+    onSubmit: () => undefined,
+  });
+  const { values: entry, setValues } = form;
+  const speedKmh = parseEntrySpeedKmh(entry);
+  // Invalid text has no value in the other unit, where both fields are therefore empty.
+  const errorMessage = entry.unit === unit ? form.errors.text : undefined;
+
+  const selectSpeed = useCallback(
+    (selectedSpeedKmh: number) => {
+      Keyboard.dismiss();
+      void setValues({ field: 'speed', text: formatSpeedValue(selectedSpeedKmh, unit), unit });
+      scrollViewRef.current?.scrollTo({ y: 0 });
+    },
+    [setValues, unit],
+  );
+
+  function renderField(field: PaceField, unitText: string, placeholder: string): ReactElement {
+    return (
+      <CalculatorField
+        title={t(`workout.measures.${field}`)}
+        unit={unitText}
+        placeholder={placeholder}
+        value={getFieldText(entry, field, unit)}
+        errorMessage={entry.field === field ? errorMessage : undefined}
+        onChange={(text) => setValues({ field, text, unit })}
+        onBlur={() => setValues(normalizeEntry)}
+      />
+    );
+  }
+
+  return (
+    <FormScrollView ref={scrollViewRef} keyboardDismissMode="on-drag">
+      <Card>
+        <DistanceUnitToggle
+          value={unit}
+          onChange={(distanceUnit) => updateSettings({ distanceUnit })}
+        />
+        <Row gap="sm">
+          {renderField('speed', speedUnitSymbols[unit], '0.0')}
+          <Icon icon={ArrowLeftRight} size={18} color="textMuted" />
+          {renderField('pace', t('pace.paceUnit', { unit }), '0:00')}
+        </Row>
+        {errorMessage === undefined ? (
+          <Text variant="secondary" color="textMuted" align="center">
+            {speedKmh === null ? t('pace.hint') : describeFinishTimes(speedKmh, t)}
+          </Text>
+        ) : (
+          <FieldError message={errorMessage} />
+        )}
+      </Card>
+      <ReferenceTable unit={unit} selectedSpeedKmh={speedKmh} onSelect={selectSpeed} />
+    </FormScrollView>
+  );
 }

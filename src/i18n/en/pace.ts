@@ -1,7 +1,6 @@
 export const pace = {
   paceUnit: 'min/{{unit}}',
   hint: 'Enter either one. For a 5:30 pace, type 530.',
-  invalidSpeed: 'Enter a speed from {{min}} to {{max}} {{unit}}.',
   invalidPace: 'Enter a pace from {{min}} to {{max}}. For 5:30, type 530.',
   finishTime: '{{distanceKm}} km in {{time}}',
   table: 'Common speeds',

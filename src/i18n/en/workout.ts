@@ -36,6 +36,7 @@ export const workout = {
     weight: 'Weight',
   },
   distanceUnit: 'Distance unit',
+  speedRangeError: 'Enter a speed from {{min}} to {{max}} {{unit}}.',
   secondsUnit: 's',
   minutesUnit: 'min',
   seconds: '{{count}} s',

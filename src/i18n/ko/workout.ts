@@ -37,6 +37,7 @@ export const workout: typeof english = {
     weight: '무게',
   },
   distanceUnit: '거리 단위',
+  speedRangeError: '{{min}}~{{max}} {{unit}} 사이의 속도를 입력해 주세요.',
   secondsUnit: '초',
   minutesUnit: '분',
   seconds: '{{count}}초',

@@ -7,12 +7,8 @@ import { TemplateOverview } from '@/components/TemplateOverview';
 import { useUnitFormatters } from '@/components/useUnitFormatters';
 import type { RunningDefinition } from '@/domain/template/template';
 import type { DistanceUnit } from '@/domain/units/distance';
-import {
-  formatSpeedValue,
-  parseSpeedKmh,
-  speedRanges,
-  speedUnitSymbols,
-} from '@/domain/units/speed';
+import { formatSpeedValue, parseSpeedKmh, speedUnitSymbols } from '@/domain/units/speed';
+import { formatSpeedRangeError } from '@/i18n/formatSpeedRangeError';
 import { joinDetails } from '@/i18n/joinDetails';
 import { useSettings, useUpdateSettings } from '@/queries/settings';
 import {
@@ -77,10 +73,9 @@ export function ReferenceSpeedSheet({
         assumedLengthUnit,
       })
     : null;
-  const unit = speedUnitSymbols[distanceUnit];
   const errorMessage = isValid
     ? result?.problem && formatZwoProblem(result.problem, distanceUnit, t)
-    : t('pace.invalidSpeed', { ...speedRanges[distanceUnit], unit });
+    : formatSpeedRangeError(distanceUnit, t);
   const race = getReferenceRace(workout) ?? 'unspecified';
 
   return (
@@ -110,7 +105,7 @@ export function ReferenceSpeedSheet({
           }
           onChange={(text) => setValues({ ...values, speedText: text, typedUnit: distanceUnit })}
           errorMessage={errorMessage ?? undefined}
-          unit={joinDetails(unit, isValid ? formatPace(speedKmh) : null)}
+          unit={joinDetails(speedUnitSymbols[distanceUnit], isValid ? formatPace(speedKmh) : null)}
           allowsDecimal
         />
         <Column justify="center">
