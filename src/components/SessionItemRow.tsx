@@ -57,9 +57,11 @@ export function SessionItemRow({ segments, subtitle }: SessionItemRowProps): Rea
             ? t(`workout.segmentKinds.${kind}`)
             : getExercise(exerciseId).name[language]}
         </Text>
-        <Text variant="secondary" color="textMuted">
-          {subtitle}
-        </Text>
+        {subtitle !== '' && (
+          <Text variant="secondary" color="textMuted">
+            {subtitle}
+          </Text>
+        )}
       </Column>
       {status === 'completed' ? (
         <View accessible role="img" aria-label={statusText}>

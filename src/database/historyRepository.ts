@@ -1,16 +1,14 @@
-import { addDaysToDate, getWeekStart, type LocalDate, type Weekday } from '@/domain/plan/localDate';
+import { getWeekStart, type LocalDate, type Weekday } from '@/domain/plan/localDate';
 import type { SessionHeader } from '@/domain/session/session';
 import type { WeekTotals } from '@/domain/session/weekTotals';
 import type { TemplateType } from '@/domain/template/template';
 import type { SqlValue } from '@/services/services';
 
 import type { SqlExecutor } from './database';
-import { sessionsTable } from './sessionTables';
+import { newestSessionFirstClause, sessionsTable } from './sessionTables';
 import { selectRows } from './table';
 
 export const historyPageSize = 30;
-
-const newestFirstOrder = 'ORDER BY local_date DESC, started_at DESC, id DESC';
 
 interface SqlCondition {
   sql: string;
@@ -76,7 +74,7 @@ export async function getHistoryPage(
   const sessions = await selectRows(
     executor,
     sessionsTable,
-    `WHERE ${typeCondition.sql} AND ${cursorCondition.sql} ${newestFirstOrder} LIMIT ?`,
+    `WHERE ${typeCondition.sql} AND ${cursorCondition.sql} ${newestSessionFirstClause} LIMIT ?`,
     [...typeCondition.parameters, ...cursorCondition.parameters, historyPageSize],
   );
   const weekStarts = new Set(
@@ -87,7 +85,11 @@ export async function getHistoryPage(
 }
 
 export async function findLatestSession(executor: SqlExecutor): Promise<SessionHeader | null> {
-  const [session] = await selectRows(executor, sessionsTable, `${newestFirstOrder} LIMIT 1`);
+  const [session] = await selectRows(
+    executor,
+    sessionsTable,
+    `${newestSessionFirstClause} LIMIT 1`,
+  );
   return session ?? null;
 }
 

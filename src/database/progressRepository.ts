@@ -6,14 +6,21 @@ import type { Session, SessionSegment } from '@/domain/session/session';
 
 import type { SqlExecutor } from './database';
 import { selectSessions } from './sessionRows';
+import { newestSessionFirstClause } from './sessionTables';
 
 // These select the same sets and values as `getSetMaxima` does for an unsaved session.
+const isExerciseSet = 'exercise_id = ? AND is_completed = 1 AND actual_rep_count IS NOT 0';
 const exerciseSetsClauses = `
-  FROM session_segments JOIN sessions ON sessions.id = session_id
-  WHERE exercise_id = ? AND is_completed = 1 AND actual_rep_count IS NOT 0`;
+  FROM session_segments JOIN sessions ON sessions.id = session_id WHERE ${isExerciseSet}`;
 const setDurationSec = 'iif(planned_rep_count IS NULL, longest_attempt_sec, NULL)';
 const setMaximaColumns = `max(actual_weight_kg) AS weightKg, max(actual_rep_count) AS repCount,
   max(${setDurationSec}) AS durationSec`;
+
+/** Reads sessions newest first and stops at the limit, instead of sorting every set. */
+const latestSessionIdsQuery = `
+  SELECT id FROM sessions
+  WHERE EXISTS (SELECT 1 FROM session_segments WHERE session_id = sessions.id AND ${isExerciseSet})
+  ${newestSessionFirstClause} LIMIT ?`;
 
 async function getLongestRunKm(executor: SqlExecutor, beforeMs: number): Promise<number | null> {
   const [row] = await executor.execute<{ distanceKm: number | null }>(
@@ -59,12 +66,13 @@ export async function findExerciseHistory(
     [exerciseId],
   );
   if (bestSet === undefined) return null;
-  const latestMaxima = await executor.execute<DatedSetValues>(
+  const sessionMaxima = await executor.execute<DatedSetValues>(
     `SELECT local_date AS localDate, ${setMaximaColumns}
-     ${exerciseSetsClauses} GROUP BY session_id ORDER BY started_at DESC LIMIT ?`,
-    [exerciseId, sessionCount],
+     ${exerciseSetsClauses} AND session_id IN (${latestSessionIdsQuery})
+     GROUP BY session_id ORDER BY local_date, started_at`,
+    [exerciseId, exerciseId, sessionCount],
   );
-  return { bestSet, sessionMaxima: latestMaxima.toReversed() };
+  return { bestSet, sessionMaxima };
 }
 
 /** The completed sets of the exercise in the latest session that has any. */
@@ -72,10 +80,9 @@ export async function listPreviousExerciseSets(
   executor: SqlExecutor,
   exerciseId: ExerciseId,
 ): Promise<SessionSegment[]> {
-  const [session] = await selectSessions(
-    executor,
-    `WHERE id = (SELECT session_id ${exerciseSetsClauses} ORDER BY started_at DESC LIMIT 1)`,
-    [exerciseId],
-  );
+  const [session] = await selectSessions(executor, `WHERE id = (${latestSessionIdsQuery})`, [
+    exerciseId,
+    1,
+  ]);
   return session?.segments.filter((set) => set.exerciseId === exerciseId && set.isCompleted) ?? [];
 }

@@ -14,8 +14,22 @@ export async function findSession(
 
 export interface SessionToSave {
   session: Session;
-  /** The entry to link, replacing its previous link. Ignored if the entry no longer exists. */
+  /**
+   * The entry to link, replacing its previous link. Ignored if the entry no longer exists. Null
+   * links the first open entry, if any, of the session's template on the session's date.
+   */
   planEntryId: string | null;
+}
+
+/** An entry that `session` already links counts as open, so that a second save finds the same one. */
+async function findOpenEntryId(executor: SqlExecutor, session: Session): Promise<string | null> {
+  const [entry] = await executor.execute<{ id: string }>(
+    `SELECT id FROM plan_entries
+     WHERE template_id = ? AND date = ? AND (session_id IS NULL OR session_id = ?)
+     ORDER BY is_skipped, slot = 'afternoon', sort_order LIMIT 1`,
+    [session.templateId, session.localDate, session.id],
+  );
+  return entry?.id ?? null;
 }
 
 /** Idempotent: saving the same session again leaves one row. */
@@ -26,7 +40,7 @@ export async function saveSession(
   await upsertSessions(transaction, [{ ...session, updatedAt: nowMs }]);
   await transaction.execute(
     'UPDATE plan_entries SET session_id = ?, is_skipped = 0, updated_at = ? WHERE id = ?',
-    [session.id, nowMs, planEntryId],
+    [session.id, nowMs, planEntryId ?? (await findOpenEntryId(transaction, session))],
   );
 }
 

@@ -29,6 +29,9 @@ export const sessionsTable: Table<SessionHeader> = {
   booleanFields: ['isManualEntry'],
 };
 
+/** Matches the date and type indexes, so it needs no sort. */
+export const newestSessionFirstClause = 'ORDER BY local_date DESC, started_at DESC, id DESC';
+
 export const sessionItemsTable: Table<SessionChildKey & SessionItem> = {
   name: 'session_items',
   columns: {

@@ -5,7 +5,9 @@ import {
   correctSession,
   deleteSession,
   findSession,
+  saveSession,
   type SessionCorrection,
+  type SessionToSave,
 } from '@/database/sessionRepository';
 import type { Session, SessionHeader } from '@/domain/session/session';
 
@@ -19,6 +21,10 @@ export function useSession(sessionId: string): UseQueryResult<Session | null> {
 
 export function useLatestSession(): UseQueryResult<SessionHeader | null> {
   return useDatabaseQuery(['latestSession'], findLatestSession);
+}
+
+export function useSaveSession(): DatabaseMutation<SessionToSave> {
+  return useDatabaseMutation(saveSession, { showsOwnError: true });
 }
 
 export function useCorrectSession(): DatabaseMutation<SessionCorrection> {

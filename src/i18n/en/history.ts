@@ -13,6 +13,8 @@ export const history = {
   },
   thisWeek: 'This week',
   lastWeek: 'Last week',
+  weekRange: '{{start}} – {{end}}',
+  weekRangeWithYear: '{{start}} – {{end}}, {{year}}',
   chart: {
     label: 'Active minutes per week',
     earlierWeeks: 'Earlier weeks',
@@ -40,6 +42,7 @@ export const history = {
   items: {
     planned: 'Planned',
     actual: 'Actual',
+    notDone: 'Not done',
     completedCount: {
       strength: '{{completed}} of {{total}} sets',
       running: '{{completed}} of {{total}} intervals',
@@ -63,12 +66,13 @@ export const history = {
   form: {
     chooseTemplate: 'Choose a template',
     chooseTemplateHint: 'Or describe the workout below',
-    changeTemplate: 'Change template',
+    changeTemplate: '{{name}}, change template',
     withoutTemplate: 'Add without a template',
     name: 'Name',
     lengthError: 'Use at most {{max}} characters.',
     type: 'Workout type',
     date: 'Date',
+    duration: 'Duration (min:s)',
     durationError: 'Enter a duration from {{min}} to {{max}}.',
     distanceError: 'Enter {{min}} to {{max}} {{unit}}, or leave it empty.',
     distanceHint: 'Use the figures on your treadmill or bike console.',

@@ -1,8 +1,8 @@
 export const progress = {
   weekPlan: 'This week’s plan',
   plannedTotal: 'of {{total}} done',
-  nothingPlanned: 'planned',
-  streak: 'Current streak',
+  plannedUnit: 'planned',
+  streak: 'Streak',
   weeksUnit_one: 'week',
   weeksUnit_other: 'weeks',
   records: {

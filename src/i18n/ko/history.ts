@@ -15,6 +15,8 @@ export const history: typeof english = {
   },
   thisWeek: '이번 주',
   lastWeek: '지난주',
+  weekRange: '{{start}}~{{end}}',
+  weekRangeWithYear: '{{year}} {{start}}~{{end}}',
   chart: {
     label: '주별 운동 시간',
     earlierWeeks: '이전 기간',
@@ -42,6 +44,7 @@ export const history: typeof english = {
   items: {
     planned: '계획',
     actual: '실제',
+    notDone: '하지 않음',
     completedCount: {
       strength: '{{total}}세트 중 {{completed}}세트',
       running: '{{total}}구간 중 {{completed}}구간',
@@ -65,12 +68,13 @@ export const history: typeof english = {
   form: {
     chooseTemplate: '템플릿 선택',
     chooseTemplateHint: '아래에 직접 입력해도 돼요',
-    changeTemplate: '템플릿 바꾸기',
+    changeTemplate: '{{name}}, 템플릿 바꾸기',
     withoutTemplate: '템플릿 없이 추가',
     name: '이름',
     lengthError: '{{max}}자 이내로 입력해 주세요.',
     type: '운동 종류',
     date: '날짜',
+    duration: '시간 (분:초)',
     durationError: '시간은 {{min}}부터 {{max}}까지 입력할 수 있어요.',
     distanceError: '{{min}}~{{max}} {{unit}} 사이로 입력하거나 비워 두세요.',
     distanceHint: '러닝머신이나 자전거 계기판의 숫자를 입력하세요.',

@@ -3,7 +3,7 @@ import type { progress as english } from '../en/progress';
 export const progress: typeof english = {
   weekPlan: '이번 주 계획',
   plannedTotal: '/ {{total}} 완료',
-  nothingPlanned: '개',
+  plannedUnit: '개',
   streak: '연속 운동',
   weeksUnit_one: '주',
   weeksUnit_other: '주',

@@ -1,0 +1,72 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Flame from 'lucide-react-native/icons/flame';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { addDaysToDate, getWeekStart, type LocalDate } from '@/domain/plan/localDate';
+import { useStreakWeekCount } from '@/queries/history';
+import { usePlannedWorkouts } from '@/queries/plan';
+import { useFirstWeekday } from '@/services/useFirstWeekday';
+import { Card } from '@/ui/Card';
+import { Row } from '@/ui/Flex';
+import { Icon } from '@/ui/Icon';
+import { Statistic } from '@/ui/Statistic';
+import { spacing, type ColorName } from '@/ui/tokens';
+
+interface FigureCardProps extends PropsWithChildren {
+  icon: LucideIcon;
+  color: ColorName;
+}
+
+function FigureCard({ icon, color, children }: FigureCardProps): ReactElement {
+  return (
+    <Card style={styles.card}>
+      {children}
+      <View style={styles.icon}>
+        <Icon icon={icon} color={color} />
+      </View>
+    </Card>
+  );
+}
+
+/** This week's completed plan entries against the planned ones, and the streak of weeks. */
+export function ConsistencyCards({ today }: { today: LocalDate }): ReactElement | null {
+  const { t } = useTranslation();
+  const weekStart = getWeekStart(today, useFirstWeekday());
+  const { data: workouts } = usePlannedWorkouts(weekStart, addDaysToDate(weekStart, 6));
+  const { data: streakWeekCount } = useStreakWeekCount(weekStart);
+  if (workouts === undefined || streakWeekCount === undefined) return null;
+
+  const completedCount = workouts.filter((workout) => workout.session !== null).length;
+  return (
+    <Row gap="md" align="stretch" wraps>
+      <FigureCard icon={CalendarCheck} color={completedCount > 0 ? 'success' : 'textMuted'}>
+        <Statistic
+          size="figure"
+          label={t('progress.weekPlan')}
+          value={String(completedCount)}
+          unit={
+            workouts.length === 0
+              ? t('progress.plannedUnit')
+              : t('progress.plannedTotal', { total: workouts.length })
+          }
+        />
+      </FigureCard>
+      <FigureCard icon={Flame} color={streakWeekCount > 0 ? 'accentText' : 'textMuted'}>
+        <Statistic
+          size="figure"
+          label={t('progress.streak')}
+          value={String(streakWeekCount)}
+          unit={t('progress.weeksUnit', { count: streakWeekCount })}
+        />
+      </FigureCard>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexDirection: 'row', gap: 0, paddingVertical: spacing.md },
+  icon: { marginTop: spacing.sm },
+});

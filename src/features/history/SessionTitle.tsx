@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { getLocalDate } from '@/domain/plan/localDate';
+import type { SessionHeader } from '@/domain/session/session';
+import { joinDetails } from '@/i18n/joinDetails';
+import { useDateFormatters } from '@/i18n/useDateFormatters';
+import { Column } from '@/ui/Flex';
+import { Text } from '@/ui/Text';
+
+export function SessionTitle({ session }: { session: SessionHeader }): ReactElement {
+  const { formatDate } = useDateFormatters();
+  const { templateName, localDate, startedAt, isManualEntry } = session;
+  // After travel, the start can fall on another date in the phone's current time zone.
+  const hasStartTime = !isManualEntry && getLocalDate(startedAt) === localDate;
+  return (
+    <Column gap="xs">
+      <Text variant="label" color="textMuted">
+        {joinDetails(
+          formatDate(localDate, 'shortMonthDayYear'),
+          formatDate(localDate, 'weekday'),
+          hasStartTime ? formatDate(startedAt, 'time') : null,
+        )}
+      </Text>
+      <Text variant="largeHeading" role="heading">
+        {templateName}
+      </Text>
+    </Column>
+  );
+}
