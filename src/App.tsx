@@ -6,6 +6,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { PlayerControllerProvider } from '@/activeWorkout/PlayerControllerProvider';
 import { ErrorScreen } from '@/features/launch/ErrorScreen';
 import { createI18n } from '@/i18n/createI18n';
 import { AppNavigation } from '@/navigation/AppNavigation';
@@ -37,9 +38,14 @@ function AppLoader({ i18n }: { i18n: I18n }): ReactElement | null {
   const [runtime, setRuntime] = useState<AppRuntime | null>(null);
 
   useEffect(() => {
-    void startApp(services, i18n)
-      .then(setRuntime, showBoundary)
-      .finally(() => services.hideSplashScreen());
+    const runtimePromise = startApp(services, i18n);
+    void runtimePromise.then(setRuntime, showBoundary).finally(() => services.hideSplashScreen());
+    return () => {
+      void runtimePromise.then(
+        ({ playerController }) => playerController.dispose(),
+        () => undefined,
+      );
+    };
   }, [i18n, services, showBoundary]);
 
   if (runtime === null) return null;
@@ -47,7 +53,9 @@ function AppLoader({ i18n }: { i18n: I18n }): ReactElement | null {
     <DatabaseContext value={runtime.database}>
       <QueryClientProvider client={runtime.queryClient}>
         <SettingsProvider>
-          <ConfiguredApp i18n={i18n} />
+          <PlayerControllerProvider controller={runtime.playerController}>
+            <ConfiguredApp i18n={i18n} />
+          </PlayerControllerProvider>
         </SettingsProvider>
       </QueryClientProvider>
     </DatabaseContext>

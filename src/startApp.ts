@@ -1,6 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { i18n as I18n } from 'i18next';
 
+import { createPlayerController, type PlayerController } from '@/activeWorkout/playerController';
+import { findActiveWorkout } from '@/database/activeWorkoutRepository';
 import type { Database } from '@/database/database';
 import { openDatabase } from '@/database/openDatabase';
 import { createQueryClient } from '@/queries/createQueryClient';
@@ -13,6 +15,7 @@ import { showToast } from '@/ui/toast';
 export interface AppRuntime {
   database: Database;
   queryClient: QueryClient;
+  playerController: PlayerController;
 }
 
 async function createRuntime(services: Services, i18n: I18n): Promise<AppRuntime> {
@@ -22,7 +25,16 @@ async function createRuntime(services: Services, i18n: I18n): Promise<AppRuntime
   );
   const settings = await fetchSettings(queryClient, database, services);
   await i18n.changeLanguage(settings.appLanguage);
-  return { database, queryClient };
+  // Starts the speech engine, which on Android can take longer than the first cue may be late.
+  if (settings.isVoiceEnabled) void services.speech.getVoiceAvailability(settings.voiceLanguage);
+  const playerController = createPlayerController({
+    services,
+    database,
+    settings,
+    recoveredState: await findActiveWorkout(database),
+    onWarning: (warning) => showToast(i18n.t(`player.warnings.${warning}`), { tone: 'info' }),
+  });
+  return { database, queryClient, playerController };
 }
 
 export async function startApp(services: Services, i18n: I18n): Promise<AppRuntime> {

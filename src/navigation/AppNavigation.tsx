@@ -1,12 +1,20 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { use, useMemo, type ReactElement } from 'react';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type InitialState,
+  type Theme,
+} from '@react-navigation/native';
+import { use, useMemo, useState, type ReactElement } from 'react';
 
+import { usePlayerController } from '@/activeWorkout/PlayerControllerProvider';
 import { SheetHost } from '@/ui/SheetHost';
 import { ColorSchemeContext } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 import { colorsByScheme, type ColorScheme } from '@/ui/tokens';
 
 import { RootNavigator } from './RootNavigator';
+
+const recoveredWorkoutState: InitialState = { routes: [{ name: 'Tabs' }, { name: 'Player' }] };
 
 function createNavigationTheme(scheme: ColorScheme): Theme {
   const colors = colorsByScheme[scheme];
@@ -27,8 +35,12 @@ function createNavigationTheme(scheme: ColorScheme): Theme {
 export function AppNavigation(): ReactElement {
   const scheme = use(ColorSchemeContext);
   const theme = useMemo(() => createNavigationTheme(scheme), [scheme]);
+  const [hasRecoveredWorkout] = useState(usePlayerController().hasActiveWorkout);
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer
+      theme={theme}
+      initialState={hasRecoveredWorkout ? recoveredWorkoutState : undefined}
+    >
       <SheetHost>
         <RootNavigator />
       </SheetHost>
