@@ -1,11 +1,12 @@
 import type { SpeedTarget } from './personalSpeeds';
 import type { WorkoutContent } from './workoutContent';
 import { getExercise } from '../exercise/catalog';
-import type { Equipment, Exercise } from '../exercise/exercise';
+import type { Equipment, Exercise, ExerciseId } from '../exercise/exercise';
 
 export type WorkoutEquipment = Exclude<Equipment, 'none'> | 'treadmill' | 'bike';
 
 export interface WorkoutRequirements {
+  exerciseIds: ExerciseId[];
   equipment: WorkoutEquipment[];
   /** Includes running, which is as loud for the neighbours below. Walking is not included. */
   involvesJumping: boolean;
@@ -32,14 +33,16 @@ function listEquipment(content: WorkoutContent): WorkoutEquipment[] {
 
 /** What it takes to do all of `contents`. */
 export function getRequirements(...contents: WorkoutContent[]): WorkoutRequirements {
+  const exercises = contents.flatMap(listExercises);
   const personalTargets = contents
     .flatMap(listSpeedTargets)
     .filter((target) => typeof target !== 'number');
   return {
+    exerciseIds: [...new Set(exercises.map((exercise) => exercise.id))],
     equipment: [...new Set(contents.flatMap(listEquipment))],
     involvesJumping:
       personalTargets.some((target) => target !== 'walk') ||
-      contents.flatMap(listExercises).some((exercise) => exercise.involvesJumping),
+      exercises.some((exercise) => exercise.involvesJumping),
     usesPersonalSpeeds: personalTargets.length > 0,
   };
 }

@@ -11,7 +11,7 @@ export function isProgramEntry(entry: PlanEntry): entry is ProgramEntry {
   return entry.enrollmentId !== null && entry.programWorkoutIndex !== null;
 }
 
-function isOpenEntry(entry: PlanEntry): boolean {
+export function isOpenEntry(entry: PlanEntry): boolean {
   return entry.sessionId === null && !entry.isSkipped;
 }
 
@@ -68,4 +68,10 @@ export function getProgramProgress(
     missedEntry,
     nextEntry: openEntries.find((entry) => entry.date >= today) ?? missedEntry,
   };
+}
+
+export function isWorkoutDone({ entries }: ProgramProgress, workoutIndex: number): boolean {
+  return entries.some(
+    (entry) => entry.programWorkoutIndex === workoutIndex && entry.sessionId !== null,
+  );
 }

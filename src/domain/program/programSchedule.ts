@@ -1,4 +1,5 @@
 import type { Enrollment } from './enrollment';
+import { workoutsPerWeek } from './program';
 import {
   addDaysToDate,
   getLocalDate,
@@ -38,6 +39,10 @@ export function assignTrainingDates<Item>(
   });
 }
 
-export function hasConsecutiveWeekdays(weekdays: readonly Weekday[]): boolean {
-  return weekdays.some((first) => weekdays.some((second) => second === (first + 1) % 7));
+/** True for as many days as a program week has workouts, with a rest day after each. */
+export function areRecommendedWeekdays(weekdays: readonly Weekday[]): boolean {
+  const hasConsecutiveDays = weekdays.some((first) =>
+    weekdays.some((second) => second === (first + 1) % 7),
+  );
+  return weekdays.length === workoutsPerWeek && !hasConsecutiveDays;
 }

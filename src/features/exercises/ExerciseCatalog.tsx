@@ -1,7 +1,77 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Text } from '@/ui/Text';
+import { ExerciseFilterChips } from '@/components/ExerciseFilterChips';
+import { NoMatchState } from '@/components/NoMatchState';
+import type { Exercise } from '@/domain/exercise/exercise';
+import {
+  emptyExerciseFilter,
+  filterExercises,
+  type ExerciseFilter,
+} from '@/domain/exercise/filterExercises';
+import { Column } from '@/ui/Flex';
+import { maxContentWidth, screenMargin, spacing } from '@/ui/tokens';
+
+import { cardMargin, ExerciseCard } from './ExerciseCard';
+
+const minColumnWidth = 160;
+const viewabilityConfig = { itemVisiblePercentThreshold: 1, minimumViewTime: 0 };
+
+/** Enlarged text gets fewer columns, so that a name does not break inside a word. */
+function useColumnCount(): number {
+  const { width, fontScale } = useWindowDimensions();
+  const columnWidth = minColumnWidth * Math.max(1, fontScale * 0.8);
+  return Math.max(1, Math.floor(Math.min(width, maxContentWidth) / columnWidth));
+}
 
 export function ExerciseCatalog(): ReactElement {
-  return <Text>UNBUILT ExerciseCatalog</Text>;
+  const isFocused = useIsFocused();
+  const columnCount = useColumnCount();
+  const listRef = useRef<FlashListRef<Exercise>>(null);
+  const [filter, setFilter] = useState(emptyExerciseFilter);
+  const matchingExercises = useMemo(() => filterExercises(filter), [filter]);
+  // FlashList reports a change of the visible indexes, not of the items at those indexes.
+  const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>([]);
+
+  const handleViewableItemsChanged = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<Exercise>[] }) =>
+      setVisibleIndexes(viewableItems.map((token) => token.index)),
+    [],
+  );
+
+  function changeFilter(nextFilter: ExerciseFilter): void {
+    setFilter(nextFilter);
+    listRef.current?.scrollToTop({ animated: false });
+  }
+
+  return (
+    <>
+      <Column style={styles.filters}>
+        <ExerciseFilterChips value={filter} onChange={changeFilter} />
+      </Column>
+      <FlashList
+        ref={listRef}
+        data={matchingExercises}
+        numColumns={columnCount}
+        keyExtractor={(exercise) => exercise.id}
+        renderItem={({ item, index }) => (
+          <ExerciseCard exercise={item} isPlaying={isFocused && visibleIndexes.includes(index)} />
+        )}
+        viewabilityConfig={viewabilityConfig}
+        onViewableItemsChanged={handleViewableItemsChanged}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={
+          <NoMatchState area="exercises" onClearFilters={() => changeFilter(emptyExerciseFilter)} />
+        }
+        contentContainerStyle={styles.listContent}
+      />
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: screenMargin },
+  listContent: { paddingHorizontal: screenMargin - cardMargin, paddingBottom: spacing.md },
+});

@@ -1,7 +1,75 @@
+import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Text } from '@/ui/Text';
+import type { WorkoutSettings } from '@/domain/library/workoutContent';
+import { listProgramWorkouts } from '@/domain/program/program';
+import { programsById } from '@/domain/program/programsById';
+import { getDefaultSchedule, type ProgramSchedule } from '@/domain/program/programSchedule';
+import { getProgramRequirements } from '@/domain/program/programSummary';
+import { useLanguage } from '@/i18n/useLanguage';
+import { useEnrollInProgram } from '@/queries/programs';
+import type { RootScreenProps } from '@/routes';
+import { useServices } from '@/services/ServicesContext';
+import { Button } from '@/ui/Button';
+import { FieldError } from '@/ui/FieldError';
+import { NavigationBar } from '@/ui/NavigationBar';
+import { Screen, ScreenFooter, ScreenScrollView } from '@/ui/Screen';
+import { showToast } from '@/ui/toast';
+import { UnsavedChangesGuard } from '@/ui/UnsavedChangesGuard';
 
-export function ProgramSetupScreen(): ReactElement {
-  return <Text>UNBUILT ProgramSetupScreen</Text>;
+import { PersonalSpeedsRow } from './PersonalSpeedsRow';
+import { ScheduleFields } from './ScheduleFields';
+import { SchedulePreview } from './SchedulePreview';
+import { useSpeedsPrompt } from './useSpeedsPrompt';
+
+export function ProgramSetupScreen({ route }: RootScreenProps<'ProgramSetup'>): ReactElement {
+  const { programId } = route.params;
+  const program = programsById[programId];
+  const requirements = getProgramRequirements(program);
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { clock } = useServices();
+  const enrollInProgram = useEnrollInProgram({ showsOwnError: true });
+  const { runWithSpeeds, speedsSheet } = useSpeedsPrompt(requirements);
+
+  function saveEnrollment(schedule: ProgramSchedule, settings: WorkoutSettings): void {
+    const count = listProgramWorkouts(program).length;
+    enrollInProgram.mutate(
+      { programId, schedule, settings },
+      { onSuccess: () => showToast(t('programs.setup.done', { count })) },
+    );
+  }
+
+  const { values, dirty, setValues, submitForm } = useFormik({
+    initialValues: getDefaultSchedule(clock.getNowMs()),
+    onSubmit: (schedule) => runWithSpeeds((settings) => saveEnrollment(schedule, settings)),
+  });
+  const hasWeekdays = values.weekdays.length > 0;
+
+  return (
+    <Screen>
+      <NavigationBar title={program.name[language]} />
+      <ScreenScrollView>
+        <ScheduleFields
+          value={values}
+          weekdaysError={hasWeekdays ? undefined : t('programs.setup.noWeekdays')}
+          onChange={setValues}
+        >
+          {requirements.usesPersonalSpeeds && <PersonalSpeedsRow />}
+        </ScheduleFields>
+        {hasWeekdays && <SchedulePreview program={program} schedule={values} />}
+      </ScreenScrollView>
+      <ScreenFooter>
+        <FieldError message={enrollInProgram.isError ? t('common.writeFailed') : undefined} />
+        <Button
+          title={t('programs.setup.confirm')}
+          isDisabled={!hasWeekdays}
+          onPress={submitForm}
+        />
+      </ScreenFooter>
+      {speedsSheet}
+      <UnsavedChangesGuard hasChanges={dirty} isSaved={enrollInProgram.isSuccess} />
+    </Screen>
+  );
 }

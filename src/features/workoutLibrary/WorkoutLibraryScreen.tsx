@@ -1,7 +1,62 @@
-import type { ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Text } from '@/ui/Text';
+import { HomeConstraintChips } from '@/components/HomeConstraintChips';
+import { NoMatchState } from '@/components/NoMatchState';
+import { TemplateTypeFilter } from '@/components/TemplateTypeFilter';
+import { emptyWorkoutFilter, filterLibraryWorkouts } from '@/domain/library/libraryWorkouts';
+import { ChipRow } from '@/ui/Chip';
+import { Column } from '@/ui/Flex';
+import { NavigationBar } from '@/ui/NavigationBar';
+import { Screen, useScreenPadding } from '@/ui/Screen';
+import { SectionHeader } from '@/ui/SectionHeader';
+import { spacing } from '@/ui/tokens';
+
+import { LibraryWorkoutCard } from './LibraryWorkoutCard';
+import { ProgramCarousel } from './ProgramCarousel';
 
 export function WorkoutLibraryScreen(): ReactElement {
-  return <Text>UNBUILT WorkoutLibraryScreen</Text>;
+  const { t } = useTranslation();
+  const screenPadding = useScreenPadding();
+  const [filter, setFilter] = useState(emptyWorkoutFilter);
+  const workouts = useMemo(() => filterLibraryWorkouts(filter), [filter]);
+  return (
+    <Screen>
+      <NavigationBar title={t('library.title')} />
+      <FlashList
+        data={workouts}
+        keyExtractor={(workout) => workout.id}
+        getItemType={(workout) => workout.content.type}
+        renderItem={({ item }) => <LibraryWorkoutCard workout={item} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <Column gap="md" style={styles.header}>
+            <SectionHeader title={t('programs.title')} />
+            <ProgramCarousel />
+            <SectionHeader
+              title={t('library.workouts')}
+              detail={t('library.workoutCount', { count: workouts.length })}
+            />
+            <Column>
+              <TemplateTypeFilter
+                value={filter.type}
+                onChange={(type) => setFilter({ ...filter, type })}
+              />
+              <ChipRow>
+                <HomeConstraintChips value={filter} onChange={setFilter} />
+              </ChipRow>
+            </Column>
+          </Column>
+        }
+        ListEmptyComponent={
+          <NoMatchState area="library" onClearFilters={() => setFilter(emptyWorkoutFilter)} />
+        }
+        contentContainerStyle={screenPadding}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.sm } });

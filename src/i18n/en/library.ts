@@ -1,15 +1,13 @@
 export const library = {
   title: 'Library',
   workouts: 'Workouts',
+  workoutCount_one: '{{count}} workout',
+  workoutCount_other: '{{count}} workouts',
   levels: { beginner: 'Beginner', intermediate: 'Intermediate', advanced: 'Advanced' },
   noMatch: { title: 'No workouts match', message: 'Turn off a filter to see more workouts.' },
   estimatedDuration: 'Estimated time',
-  exercises: 'Exercises',
-  stages: 'Stages',
   structure: {
     title: 'What you’ll do',
-    repeat: 'Repeat {{count}} times',
-    betweenRepeats: 'between repeats',
     rest: '{{count}} s rest',
     roundCount_one: '{{count}} round',
     roundCount_other: '{{count}} rounds',

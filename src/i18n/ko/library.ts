@@ -3,18 +3,16 @@ import type { library as english } from '../en/library';
 export const library: typeof english = {
   title: '추천 운동',
   workouts: '운동',
+  workoutCount_one: '{{count}}개',
+  workoutCount_other: '{{count}}개',
   levels: { beginner: '초급', intermediate: '중급', advanced: '고급' },
   noMatch: {
     title: '조건에 맞는 운동이 없어요',
     message: '필터를 끄면 더 많은 운동을 볼 수 있어요.',
   },
   estimatedDuration: '예상 시간',
-  exercises: '동작',
-  stages: '구간',
   structure: {
     title: '운동 구성',
-    repeat: '{{count}}번 반복',
-    betweenRepeats: '반복 사이',
     rest: '휴식 {{count}}초',
     roundCount_one: '{{count}}라운드',
     roundCount_other: '{{count}}라운드',

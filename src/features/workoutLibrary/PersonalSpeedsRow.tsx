@@ -1,0 +1,31 @@
+import Gauge from 'lucide-react-native/icons/gauge';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PersonalSpeedsSheet } from '@/components/PersonalSpeedsSheet';
+import { useUnitFormatters } from '@/components/useUnitFormatters';
+import { getPersonalSpeeds } from '@/domain/library/personalSpeeds';
+import { useSettings } from '@/queries/settings';
+import { Icon } from '@/ui/Icon';
+import { ListRow } from '@/ui/ListRow';
+
+export function PersonalSpeedsRow(): ReactElement {
+  const { t } = useTranslation();
+  const { formatSpeed } = useUnitFormatters();
+  const { walkSpeedKmh, easyRunSpeedKmh } = getPersonalSpeeds(useSettings());
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <>
+      <ListRow
+        title={t('library.speeds.title')}
+        subtitle={t('library.speeds.summary', {
+          walkSpeed: formatSpeed(walkSpeedKmh),
+          easyRunSpeed: formatSpeed(easyRunSpeedKmh),
+        })}
+        leading={<Icon icon={Gauge} size={22} color="textMuted" />}
+        onPress={() => setIsEditing(true)}
+      />
+      {isEditing && <PersonalSpeedsSheet onClose={() => setIsEditing(false)} />}
+    </>
+  );
+}

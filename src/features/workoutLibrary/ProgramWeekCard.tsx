@@ -1,0 +1,115 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useTemplateSummary } from '@/components/useTemplateSummary';
+import { WorkoutProfile } from '@/components/WorkoutProfile';
+import { groupBy } from '@/domain/groupBy';
+import type { BundledWorkout } from '@/domain/library/workoutContent';
+import { workoutsPerWeek, type ProgramWeek } from '@/domain/program/program';
+import { isWorkoutDone, type ProgramProgress } from '@/domain/program/programProgress';
+import { joinDetails } from '@/i18n/joinDetails';
+import { useLanguage } from '@/i18n/useLanguage';
+import { ListCard } from '@/ui/Card';
+import { Row } from '@/ui/Flex';
+import { Icon } from '@/ui/Icon';
+import { ListRow } from '@/ui/ListRow';
+
+import { useWorkoutDefinition } from './useWorkoutDefinition';
+
+const profileWidth = 88;
+
+interface WorkoutRowProps {
+  workout: BundledWorkout;
+  occurrenceCount: number;
+  onPress: (workout: BundledWorkout) => void;
+}
+
+function WorkoutRow({ workout, occurrenceCount, onPress }: WorkoutRowProps): ReactElement {
+  const { t } = useTranslation();
+  const definition = useWorkoutDefinition(workout);
+  const { segments, durationText } = useTemplateSummary(definition);
+  return (
+    <ListRow
+      title={definition.name}
+      titleVariant="action"
+      subtitle={joinDetails(
+        durationText,
+        occurrenceCount > 1 ? t('programs.timesPerWeek', { count: occurrenceCount }) : null,
+      )}
+      leading={
+        <View style={{ width: profileWidth }}>
+          <WorkoutProfile segments={segments} height={32} maxBarCount={24} />
+        </View>
+      }
+      onPress={() => onPress(workout)}
+    />
+  );
+}
+
+function WeekTicks({
+  progress,
+  weekIndex,
+}: {
+  progress: ProgramProgress;
+  weekIndex: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  const doneFlags = Array.from({ length: workoutsPerWeek }, (_, dayIndex) =>
+    isWorkoutDone(progress, weekIndex * workoutsPerWeek + dayIndex),
+  );
+  const doneCount = doneFlags.filter(Boolean).length;
+  return (
+    <Row
+      gap="xs"
+      accessible
+      role="img"
+      aria-label={t('programs.doneCount', { doneCount, workoutCount: workoutsPerWeek })}
+    >
+      {doneFlags.map((isDone, dayIndex) => (
+        <Icon
+          key={dayIndex}
+          icon={isDone ? CircleCheck : Circle}
+          color={isDone ? 'success' : 'inactive'}
+        />
+      ))}
+    </Row>
+  );
+}
+
+interface ProgramWeekCardProps {
+  week: ProgramWeek;
+  weekIndex: number;
+  progress: ProgramProgress | undefined;
+  onWorkoutPress: (workout: BundledWorkout) => void;
+}
+
+export const ProgramWeekCard = memo(function ProgramWeekCard({
+  week,
+  weekIndex,
+  progress,
+  onWorkoutPress,
+}: ProgramWeekCardProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const occurrencesByWorkout = groupBy(week.workouts, (workout) => workout);
+  return (
+    <ListCard>
+      <ListRow
+        title={t('programs.week', { weekNumber: weekIndex + 1 })}
+        subtitle={week.summary[language]}
+        trailing={progress && <WeekTicks progress={progress} weekIndex={weekIndex} />}
+      />
+      {[...occurrencesByWorkout].map(([workout, occurrences]) => (
+        <WorkoutRow
+          key={workout.name.en}
+          workout={workout}
+          occurrenceCount={occurrences.length}
+          onPress={onWorkoutPress}
+        />
+      ))}
+    </ListCard>
+  );
+});

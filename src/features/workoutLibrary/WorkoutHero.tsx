@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useTemplateSummary } from '@/components/useTemplateSummary';
+import { WorkoutProfile } from '@/components/WorkoutProfile';
+import type { TemplateDefinition } from '@/domain/template/template';
+import { joinDetails } from '@/i18n/joinDetails';
+import { Column } from '@/ui/Flex';
+import { Statistic } from '@/ui/Statistic';
+import { Text } from '@/ui/Text';
+
+import { HeroCard } from './HeroCard';
+
+export function WorkoutHero({ definition }: { definition: TemplateDefinition }): ReactElement {
+  const { t } = useTranslation();
+  const { segments, totals, typeName, durationText, detailText } = useTemplateSummary(definition);
+  return (
+    <HeroCard type={definition.type}>
+      <Column gap="xs">
+        <Text variant="label">{joinDetails(typeName, detailText)}</Text>
+        <Text variant="title" role="heading" maxFontSizeMultiplier={1.3}>
+          {definition.name}
+        </Text>
+      </Column>
+      <WorkoutProfile segments={segments} height={72} />
+      {totals.isApproximate ? (
+        <Statistic
+          value={String(Math.round(totals.durationSec / 60))}
+          unit={t('workout.minutesUnit')}
+          label={t('library.estimatedDuration')}
+        />
+      ) : (
+        <Statistic value={durationText} label={t('workout.measures.duration')} />
+      )}
+    </HeroCard>
+  );
+}
