@@ -35,16 +35,6 @@ export async function deleteActiveWorkout({ transaction }: WriteContext): Promis
   await transaction.execute('DELETE FROM active_workout');
 }
 
-/** The first entry without a session that plans the workout's template on its date. */
-async function findOpenEntryId(executor: SqlExecutor, state: PlayerState): Promise<string | null> {
-  const [row] = await executor.execute<{ id: string }>(
-    `SELECT id FROM plan_entries WHERE template_id = ? AND date = ? AND session_id IS NULL
-      ORDER BY is_skipped, slot = 'afternoon', sort_order LIMIT 1`,
-    [state.templateId, state.localDate],
-  );
-  return row?.id ?? null;
-}
-
 async function updateSourceTemplate(context: WriteContext, state: PlayerState): Promise<void> {
   if (state.templateId === null) return;
   const template = await findTemplate(context.transaction, state.templateId);
@@ -60,8 +50,7 @@ export async function saveFinishedWorkout(
 ): Promise<void> {
   const session = createSessionRecord(state);
   if (session === null) throw new Error(`activeMs ${state.activeMs} is too short for a session`);
-  const planEntryId = state.planEntryId ?? (await findOpenEntryId(context.transaction, state));
-  await saveSession(context, { session, planEntryId });
+  await saveSession(context, { session, planEntryId: state.planEntryId });
   if (state.summaryInput.shouldUpdateTemplate) await updateSourceTemplate(context, state);
   await deleteActiveWorkout(context);
 }

@@ -8,6 +8,8 @@ const darkColors = {
   surfaceSelected: '#0B0D11',
   /** A button on `background`, where the light `surfaceRaised` would be hard to see. */
   control: '#242833',
+  /** A button or track on the player's tinted background. */
+  controlOnTint: 'rgba(255, 255, 255, 0.12)',
   border: '#2C313D',
   backdrop: 'rgba(0, 0, 0, 0.6)',
   text: '#F5F6F8',

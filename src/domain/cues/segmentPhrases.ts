@@ -1,6 +1,6 @@
 import type { Phrase, SegmentTitle, SpokenTarget } from './cue';
 import type { PlayerState } from '../player/playerState';
-import { findSegment } from '../player/timeline';
+import { findSegment, isCyclingInterval } from '../player/timeline';
 import type { Segment } from '../template/segment';
 
 const minRestSecToNameExercise = 20;
@@ -26,10 +26,10 @@ export function getSegmentContext(state: PlayerState): SegmentContext | null {
   };
 }
 
-function getMainTarget({ speedKmh, set, intensity }: Segment): SpokenTarget | null {
+function getMainTarget(segment: Segment): SpokenTarget | null {
+  const { speedKmh, intensity } = segment;
   if (speedKmh !== null) return { type: 'speed', speedKmh };
-  // Only a cycling interval has neither a speed nor a set.
-  return set === null ? { type: 'effort', intensity } : null;
+  return isCyclingInterval(segment) ? { type: 'effort', intensity } : null;
 }
 
 function createTitle({ kind, exerciseId }: Segment, target: SpokenTarget | null): SegmentTitle {

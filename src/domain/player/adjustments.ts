@@ -1,4 +1,4 @@
-import { clearReachedRepCount, isSegmentCompleted } from './attempts';
+import { clearReachedRepCount, getActualRepCount, isSegmentCompleted } from './attempts';
 import type { AdjustableTarget, PlayerState } from './playerState';
 import { findCurrentSegment, findSegment } from './timeline';
 import { getExercise } from '../exercise/catalog';
@@ -22,11 +22,22 @@ export function canAdjustTarget(segment: Segment, target: AdjustableTarget): boo
 }
 
 /** The current segment or, during a rest, the completed set before it. */
-export function findAdjustableIndex(state: PlayerState): number | null {
+function findAdjustableIndex(state: PlayerState): number | null {
   const segment = findCurrentSegment(state);
   if (segment === null) return null;
   if (segment.kind !== 'rest') return state.segmentIndex;
   return isSegmentCompleted(state, state.segmentIndex - 1) ? state.segmentIndex - 1 : null;
+}
+
+/** The set whose repetitions or weight can be corrected now, with its current values. */
+export function findCorrectableSet(state: PlayerState): Segment | null {
+  const segmentIndex = findAdjustableIndex(state);
+  if (segmentIndex === null) return null;
+  const segment = findSegment(state, segmentIndex);
+  if (segment === null) return null;
+  if (!canAdjustTarget(segment, 'repCount') && !canAdjustTarget(segment, 'weightKg')) return null;
+  if (segmentIndex === state.segmentIndex) return segment;
+  return { ...segment, repCount: getActualRepCount(state, segmentIndex) };
 }
 
 export function adjustTarget(

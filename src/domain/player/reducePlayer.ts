@@ -9,7 +9,7 @@ import {
   type SummaryInput,
 } from './playerState';
 import { getRepCounting } from './segmentTiming';
-import { findCurrentSegment, findSegment } from './timeline';
+import { findCurrentSegment, findSegment, isInRepSet } from './timeline';
 import { completeSegment, recordShortenedAttempt, startSegment } from './transitions';
 import type { RepTempo } from '../settings/settings';
 
@@ -36,10 +36,6 @@ export type PlayerAction =
 
 export type PlayerEvent = PlayerAction & { nowMs: number };
 
-function isRepSet(state: PlayerState): boolean {
-  return (findCurrentSegment(state)?.repCount ?? null) !== null;
-}
-
 /** True while a tap is probably the second half of a double tap on Done. */
 export function isWithinDoneDoubleTap(state: PlayerState): boolean {
   return (
@@ -50,7 +46,7 @@ export function isWithinDoneDoubleTap(state: PlayerState): boolean {
 }
 
 function completeRepSet(state: PlayerState): PlayerState {
-  if (!isRepSet(state) || isWithinDoneDoubleTap(state)) return state;
+  if (!isInRepSet(state) || isWithinDoneDoubleTap(state)) return state;
   return { ...completeSegment({ ...state, status: 'running' }), wasStartedByDone: true };
 }
 

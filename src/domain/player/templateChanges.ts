@@ -12,6 +12,8 @@ export interface TemplateChange {
 
 /** The latest adjustment of each item's target, unless it restored the planned value. */
 export function listTemplateChanges(state: PlayerState): TemplateChange[] {
+  // A Tabata template has no field for the weight of its exercises.
+  if (state.definition.type === 'tabata') return [];
   const changesByKey = new Map<string, TemplateChange>();
   for (const { segmentIndex, target, value } of state.adjustments) {
     const segment = getTimeline(state).segments[segmentIndex];

@@ -59,3 +59,12 @@ export function findCurrentSegment(state: PlayerState): Segment | null {
 export function findNextSegment(state: PlayerState): Segment | null {
   return findSegment(state, state.segmentIndex + 1);
 }
+
+/** Only a cycling interval has neither a speed nor a set. */
+export function isCyclingInterval({ speedKmh, set }: Segment): boolean {
+  return speedKmh === null && set === null;
+}
+
+export function isInRepSet(state: PlayerState): boolean {
+  return (findCurrentSegment(state)?.repCount ?? null) !== null;
+}

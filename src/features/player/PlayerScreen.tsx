@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { Text } from '@/ui/Text';
+import { usePlayerState } from '@/activeWorkout/useActiveWorkout';
+import { isInProgress } from '@/domain/player/playerState';
+
+import { SummaryView } from './summary/SummaryView';
+import { WorkoutView } from './WorkoutView';
 
 export function PlayerScreen(): ReactElement {
-  return <Text>UNBUILT PlayerScreen</Text>;
+  return isInProgress(usePlayerState()) ? <WorkoutView /> : <SummaryView />;
 }

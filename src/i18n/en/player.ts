@@ -19,7 +19,13 @@ export const player = {
   },
   round: 'Round',
   set: 'Set',
-  anyCadence: 'Your choice',
+  anyCadence: 'Any',
+  talkTests: {
+    easy: 'You can chat',
+    moderate: 'Short sentences',
+    hard: 'A few words only',
+    sprint: 'No talking',
+  },
   controls: {
     pause: 'Pause',
     resume: 'Resume',
@@ -38,6 +44,7 @@ export const player = {
     addWeight: 'Add weight',
     correctSet: 'Correct last set',
     unlock: 'Hold to unlock',
+    confirm: 'OK',
   },
   options: {
     title: 'Workout options',
@@ -52,7 +59,7 @@ export const player = {
     tempos: { slow: 'Slow', normal: 'Normal', fast: 'Fast' },
   },
   overview: {
-    open: 'Show what’s left',
+    open: 'Shows what’s left',
     title: 'What’s left',
     subtitle: 'Tap a step to skip to it.',
     skipTo: 'Skip to {{name}}',

@@ -21,7 +21,13 @@ export const player: typeof english = {
   },
   round: '라운드',
   set: '세트',
-  anyCadence: '자유롭게',
+  anyCadence: '자유',
+  talkTests: {
+    easy: '대화가 편한 정도',
+    moderate: '짧게 말할 정도',
+    hard: '몇 마디만 할 정도',
+    sprint: '말할 수 없는 정도',
+  },
   controls: {
     pause: '일시정지',
     resume: '이어서 하기',
@@ -40,6 +46,7 @@ export const player: typeof english = {
     addWeight: '무게 입력',
     correctSet: '방금 세트 수정',
     unlock: '길게 눌러 잠금 해제',
+    confirm: '확인',
   },
   options: {
     title: '운동 옵션',

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Segment } from '@/domain/template/segment';
+import { Row } from '@/ui/Flex';
+
+import { RestActions } from './RestActions';
+import { CyclingTiles, RunningTiles, TabataTiles } from './SegmentTargets';
+import { SetDetails } from './SetDetails';
+import { usePlayerMetrics } from '../layout/usePlayerMetrics';
+import { PlayerText } from '../PlayerText';
+
+function renderTiles(segment: Segment): ReactElement {
+  const { speedKmh, inclinePct, round, set } = segment;
+  if (speedKmh !== null && inclinePct !== null) {
+    return <RunningTiles speedKmh={speedKmh} inclinePct={inclinePct} />;
+  }
+  if (round !== null && set !== null) return <TabataTiles round={round} set={set} />;
+  return <CyclingTiles segment={segment} />;
+}
+
+/** The targets and controls of the current segment, which is null during get-ready. */
+export function SegmentDetails({ segment }: { segment: Segment | null }): ReactElement {
+  const { t } = useTranslation();
+  const { isCompact } = usePlayerMetrics();
+  if (segment === null) {
+    return (
+      <PlayerText variant="secondary" color="textMuted" align="center">
+        {t('player.foregroundHint')}
+      </PlayerText>
+    );
+  }
+  if (segment.kind === 'rest') return <RestActions />;
+  if (segment.exerciseId !== null)
+    return <SetDetails segment={segment} exerciseId={segment.exerciseId} />;
+  return (
+    <Row gap={isCompact ? 'sm' : 'md'} align="stretch">
+      {renderTiles(segment)}
+    </Row>
+  );
+}

@@ -1,0 +1,94 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { intensityColors } from '@/components/intensityColors';
+import { useUnitFormatters } from '@/components/useUnitFormatters';
+import type { Segment, SequencePosition } from '@/domain/template/segment';
+import { roundToDigits } from '@/domain/units/numbers';
+import { formatSpeedValue, speedUnitSymbols } from '@/domain/units/speed';
+import { joinDetails } from '@/i18n/joinDetails';
+import { useSettings } from '@/queries/settings';
+
+import { TargetTile } from './TargetTile';
+import { TreadmillSheet, type TreadmillTargets } from '../sheets/TreadmillSheet';
+
+export function RunningTiles({ speedKmh, inclinePct }: TreadmillTargets): ReactElement {
+  const { t } = useTranslation();
+  const { distanceUnit } = useSettings();
+  const { formatPace } = useUnitFormatters();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <TargetTile
+        title={t('workout.measures.speed')}
+        value={formatSpeedValue(speedKmh, distanceUnit)}
+        caption={joinDetails(speedUnitSymbols[distanceUnit], formatPace(speedKmh))}
+        action={{ label: t('player.controls.changeSpeed'), onPress: () => setIsSheetOpen(true) }}
+      />
+      <TargetTile
+        title={t('workout.measures.incline')}
+        value={String(roundToDigits(inclinePct, 1))}
+        caption="%"
+        action={{ label: t('player.controls.changeIncline'), onPress: () => setIsSheetOpen(true) }}
+      />
+      {isSheetOpen && (
+        <TreadmillSheet
+          speedKmh={speedKmh}
+          inclinePct={inclinePct}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function CyclingTiles({ segment }: { segment: Segment }): ReactElement {
+  const { t } = useTranslation();
+  const { intensity, cadenceRpm } = segment;
+  return (
+    <>
+      <TargetTile
+        title={t('workout.measures.effort')}
+        value={t(`workout.intensities.${intensity}`)}
+        wordColor={intensityColors[intensity]}
+        caption={t(`player.talkTests.${intensity === 'rest' ? 'easy' : intensity}`)}
+      />
+      <TargetTile
+        title={t('workout.measures.cadence')}
+        value={cadenceRpm === null ? t('player.anyCadence') : String(cadenceRpm)}
+        wordColor={cadenceRpm === null ? 'text' : undefined}
+        caption="rpm"
+      />
+    </>
+  );
+}
+
+function PositionTile({
+  title,
+  position,
+}: {
+  title: string;
+  position: SequencePosition;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TargetTile
+      title={title}
+      value={String(position.index + 1)}
+      caption={t('player.ofTotal', { total: position.count })}
+    />
+  );
+}
+
+export function TabataTiles({
+  round,
+  set,
+}: Record<'round' | 'set', SequencePosition>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <PositionTile title={t('player.round')} position={round} />
+      <PositionTile title={t('player.set')} position={set} />
+    </>
+  );
+}
