@@ -93,3 +93,5 @@ export function OverviewSheet({ onClose }: { onClose: () => void }): ReactElemen
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ marker: { width: thumbnailSize } });
