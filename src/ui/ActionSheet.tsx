@@ -5,11 +5,13 @@ import { Column } from './Flex';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { Sheet, type SheetProps } from './Sheet';
+import type { ColorName } from './tokens';
 
 export interface SheetAction {
   title: string;
   subtitle?: string;
   icon: LucideIcon;
+  iconColor?: ColorName;
   isDestructive?: boolean;
   onPress: () => void;
 }
@@ -23,14 +25,14 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
   return (
     <Sheet {...sheetProps}>
       <Column>
-        {actions.map(({ title, subtitle, icon, isDestructive, onPress }) => (
+        {actions.map(({ title, subtitle, icon, iconColor, isDestructive, onPress }) => (
           <ListRow
             key={title}
             title={title}
             subtitle={subtitle}
             titleVariant="body"
             titleColor={isDestructive ? 'danger' : 'text'}
-            leading={<Icon icon={icon} size={22} color={isDestructive ? 'danger' : 'text'} />}
+            leading={<Icon icon={icon} size={22} color={isDestructive ? 'danger' : iconColor} />}
             trailing={null}
             onPress={() => {
               sheetProps.onClose();

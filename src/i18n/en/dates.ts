@@ -8,6 +8,7 @@ export const dates = {
   patterns: {
     year: 'y',
     month: 'MMMM',
+    shortMonth: 'MMM',
     monthYear: 'MMMM y',
     monthDay: 'MMMM d',
     shortMonthDay: 'MMM d',

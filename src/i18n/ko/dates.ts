@@ -9,6 +9,7 @@ export const dates: typeof english = {
   patterns: {
     year: 'y년',
     month: 'M월',
+    shortMonth: 'M월',
     monthYear: 'y년 M월',
     monthDay: 'M월 d일',
     shortMonthDay: 'M월 d일',
