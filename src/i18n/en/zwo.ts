@@ -24,6 +24,7 @@ export const zwo = {
   problems: {
     fileTooLarge: 'It’s larger than the {{max}} MB limit for a Zwift workout file.',
     unreadableFile: 'It couldn’t be opened. If it’s in cloud storage, download it and try again.',
+    emptyFile: 'It’s empty. Download or export it again.',
     notZwo: 'It isn’t a Zwift workout. Choose a .zwo file that is saved as UTF-8 text.',
     malformedXml: 'It’s incomplete or damaged. Download or export it again.',
     noSteps: 'It has no workout steps.',

@@ -26,6 +26,7 @@ export const zwo: typeof english = {
   problems: {
     fileTooLarge: 'Zwift 운동 파일은 {{max}} MB까지만 가져올 수 있어요.',
     unreadableFile: '파일을 열지 못했어요. 클라우드에 있다면 내려받은 뒤 다시 시도해 주세요.',
+    emptyFile: '파일이 비어 있어요. 다시 내려받거나 내보내 주세요.',
     notZwo: 'Zwift 운동 파일이 아니에요. UTF-8로 저장된 .zwo 파일을 선택해 주세요.',
     malformedXml: '파일이 잘렸거나 손상됐어요. 다시 내려받거나 내보내 주세요.',
     noSteps: '파일에 운동 단계가 없어요.',

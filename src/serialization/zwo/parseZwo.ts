@@ -57,6 +57,7 @@ function readName(root: XmlElement, fileName: string): string {
 export function parseZwo(bytes: Uint8Array, fileName: string): ZwoResult<ZwoWorkout> {
   return catchZwoError(() => {
     const source = new TextDecoder().decode(bytes);
+    if (source.trim() === '') throw new ZwoError({ code: 'emptyFile' });
     if (!/<workout_file/i.test(source)) throw new ZwoError({ code: 'notZwo' });
     const root = getCompleteElement(parseXml(removeDescription(source)), 'workout_file');
     const sport = readSport(root);

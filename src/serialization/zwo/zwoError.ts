@@ -1,6 +1,6 @@
 export type ZwoProblem =
-  | { code: 'fileTooLarge' | 'unreadableFile' | 'notZwo' | 'malformedXml' | 'noSteps' }
-  | { code: 'distanceBasedRide' }
+  | { code: 'fileTooLarge' | 'unreadableFile' | 'emptyFile' | 'notZwo' | 'malformedXml' }
+  | { code: 'noSteps' | 'distanceBasedRide' }
   | { code: 'unsupportedSport' | 'unsupportedDurationType'; value: string }
   | { code: 'unknownStep'; stepNumber: number; tagName: string }
   | { code: 'missingAttribute'; stepNumber: number; attribute: string }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import type { TemplateDefinition } from '@/domain/template/template';
 import { createCyclingDefinition } from '@/serialization/zwo/createCyclingDefinition';
@@ -7,6 +7,7 @@ import { maxZwoByteCount, parseZwo } from '@/serialization/zwo/parseZwo';
 import type { ZwoProblem } from '@/serialization/zwo/zwoError';
 import type { ZwoWorkout } from '@/serialization/zwo/zwoWorkout';
 import { useServices } from '@/services/ServicesContext';
+import { useSingleFlight } from '@/ui/useSingleFlight';
 
 import { ImportFailureSheet } from './ImportFailureSheet';
 import { ReferenceSpeedSheet } from './ReferenceSpeedSheet';
@@ -27,8 +28,6 @@ export function useZwoImport(): ZwoImport {
   const { files } = useServices();
   const navigation = useNavigation();
   const [state, setState] = useState<ImportState>({ status: 'idle' });
-  // The document picker rejects a second call while it is open.
-  const isPickingRef = useRef(false);
 
   function closeSheet(): void {
     setState({ status: 'idle' });
@@ -56,12 +55,10 @@ export function useZwoImport(): ZwoImport {
     }
   }
 
-  async function startImport(): Promise<void> {
-    if (isPickingRef.current) return;
-    isPickingRef.current = true;
+  // The document picker rejects a second call while it is open.
+  const startImport = useSingleFlight(async () => {
     closeSheet();
     const file = await files.pickFile({ maxByteCount: maxZwoByteCount }).catch(() => null);
-    isPickingRef.current = false;
     if (file === null) {
       setState({ status: 'failed', problem: { code: 'unreadableFile' } });
     } else if (file.status === 'tooLarge') {
@@ -69,7 +66,7 @@ export function useZwoImport(): ZwoImport {
     } else if (file.status === 'picked') {
       importFile(file.bytes, file.name);
     }
-  }
+  });
 
   function renderSheet(): ReactElement | null {
     switch (state.status) {
