@@ -25,6 +25,14 @@ export function createMemorySqlite(
   };
 }
 
+export function createCorruptSqlite(): SqliteService {
+  const fileBytes = new Uint8Array(4096).fill(0xff);
+  return {
+    openConnection: async () => createSqlJsConnection(await openSqlJsDatabase(fileBytes)),
+    readDatabaseFile: async () => fileBytes,
+  };
+}
+
 /** Copies the in-memory database to IndexedDB after each write, so that it survives a reload. */
 function createPersistingConnection(database: SqlJsDatabase): SqlConnection {
   const connection = createSqlJsConnection(database);

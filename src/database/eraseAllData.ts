@@ -9,8 +9,8 @@ export async function listTableNames(executor: SqlExecutor): Promise<string[]> {
 
 /** Takes the database instead of a `WriteContext`, because VACUUM cannot run in a transaction. */
 export async function eraseAllData(database: Database): Promise<void> {
-  await database.execute('PRAGMA secure_delete = ON');
   await database.runTransaction(async (transaction) => {
+    await transaction.execute('PRAGMA secure_delete = ON');
     // Checks the references at COMMIT, so that the tables can be emptied in any order.
     await transaction.execute('PRAGMA defer_foreign_keys = ON');
     for (const tableName of await listTableNames(transaction)) {

@@ -5,7 +5,7 @@ import { createDatabase, type Database } from './database';
 import { initialSchema } from './migrations/001-initialSchema';
 
 /** The statements at index N migrate the schema from version N to N + 1. */
-const migrations: readonly (readonly string[])[] = [initialSchema];
+export const migrations: readonly (readonly string[])[] = [initialSchema];
 
 async function migrateDatabase(database: Database): Promise<void> {
   const [row] = await database.execute<{ user_version: number }>('PRAGMA user_version');
