@@ -5,6 +5,7 @@ import type { Template } from '@/domain/template/template';
 import { joinDetails } from '@/i18n/joinDetails';
 import { Column, Row } from '@/ui/Flex';
 import { Text } from '@/ui/Text';
+import { useIsNarrowLayout } from '@/ui/useIsNarrowLayout';
 
 import { TemplateTypeTile } from './TemplateTypeTile';
 
@@ -15,13 +16,14 @@ interface EntryHeadingProps {
   trailing?: ReactNode;
 }
 
-/** The type tile, name and subtitle at the top of a plan entry's card. */
+/** The top of a plan entry's card. A narrow layout gives the width of the type tile to the name. */
 export function EntryHeading({ template, detail, trailing }: EntryHeadingProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrowLayout = useIsNarrowLayout();
   const { name, type } = template.definition;
   return (
     <Row gap="md">
-      <TemplateTypeTile type={type} />
+      {!isNarrowLayout && <TemplateTypeTile type={type} />}
       <Column flex={1}>
         <Text variant="rowTitle">{name}</Text>
         <Text variant="secondary" color="textMuted">

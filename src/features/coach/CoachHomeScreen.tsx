@@ -52,10 +52,10 @@ function CoachContent({ today, overview, latestSession }: CoachContentProps): Re
       <ProgramProgressCards
         onPress={(programId) => navigation.navigate('ProgramDetail', { programId })}
       />
-      <QuickStartSection templates={quickStartTemplates} />
       {!hasOpenWorkout && nextWorkout !== null && (
         <NextWorkoutSection workout={nextWorkout} today={today} />
       )}
+      <QuickStartSection templates={quickStartTemplates} />
       {latestSession !== null && <LastSessionSection session={latestSession} today={today} />}
     </>
   );

@@ -10,6 +10,7 @@ import { joinDetails } from '@/i18n/joinDetails';
 import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/Flex';
 import { Text } from '@/ui/Text';
+import { useIsNarrowLayout } from '@/ui/useIsNarrowLayout';
 
 interface WorkoutHeroProps {
   definition: TemplateDefinition;
@@ -20,6 +21,7 @@ interface WorkoutHeroProps {
 export function WorkoutHero({ definition, onStart }: WorkoutHeroProps): ReactElement {
   const { t } = useTranslation();
   const { segments, totals, typeName, durationText, detailText } = useTemplateSummary(definition);
+  const durationVariant = useIsNarrowLayout() ? 'figure' : 'statistic';
   return (
     <Column gap="md">
       <Row gap="md">
@@ -29,7 +31,7 @@ export function WorkoutHero({ definition, onStart }: WorkoutHeroProps): ReactEle
             {joinDetails(typeName, detailText)}
           </Text>
         </Column>
-        <Text variant="statistic" aria-label={durationText} maxFontSizeMultiplier={1.2}>
+        <Text variant={durationVariant} aria-label={durationText} maxFontSizeMultiplier={1.2}>
           {`${totals.isApproximate ? '~' : ''}${formatDuration(totals.durationSec)}`}
         </Text>
       </Row>

@@ -84,6 +84,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.field,
   },
   today: { borderColor: colors.text, backgroundColor: colors.surfaceRaised },
-  markers: { height: 16, flexDirection: 'row', alignItems: 'center', gap: 3 },
+  markers: { height: 16, flexDirection: 'row', alignItems: 'center', gap: 2 },
   dotCell: { width: slotDotSize },
 }));

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { MonthButtons } from '@/components/MonthButtons';
 import { MonthGrid } from '@/components/MonthGrid';
@@ -16,7 +15,8 @@ import { Card } from '@/ui/Card';
 import { QueryContent } from '@/ui/QueryContent';
 import { Screen, ScreenScrollView } from '@/ui/Screen';
 import { TitleHeader } from '@/ui/TitleHeader';
-import { minTouchSize, spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/tokens';
+import { useIsNarrowLayout } from '@/ui/useIsNarrowLayout';
 
 import { CalendarDay } from './CalendarDay';
 import { CalendarLegend } from './CalendarLegend';
@@ -27,11 +27,13 @@ export function CalendarScreen(): ReactElement {
   const { formatDate } = useDateFormatters();
   const navigation = useNavigation();
   const firstWeekday = useFirstWeekday();
+  const isNarrowLayout = useIsNarrowLayout();
   const today = useToday();
   // Null shows the current month, also after it changes at midnight.
   const [otherMonthStart, setOtherMonthStart] = useState<LocalDate | null>(null);
   const currentMonthStart = getMonthStart(today);
   const monthStart = otherMonthStart ?? currentMonthStart;
+  const hasTodayButton = monthStart !== currentMonthStart;
   const summariesQuery = useMonthSummaries(monthStart);
 
   function showMonth(newMonthStart: LocalDate): void {
@@ -42,8 +44,20 @@ export function CalendarScreen(): ReactElement {
     <Screen>
       <TitleHeader
         overline={formatDate(monthStart, 'year')}
-        title={formatDate(monthStart, 'month')}
-        actions={<MonthButtons monthStart={monthStart} onMonthChange={showMonth} />}
+        title={formatDate(monthStart, hasTodayButton && isNarrowLayout ? 'shortMonth' : 'month')}
+        actions={
+          <>
+            {hasTodayButton && (
+              <Button
+                title={t('dates.today')}
+                variant="link"
+                size="small"
+                onPress={() => showMonth(currentMonthStart)}
+              />
+            )}
+            <MonthButtons monthStart={monthStart} onMonthChange={showMonth} />
+          </>
+        }
       />
       <ScreenScrollView>
         <QueryContent query={summariesQuery}>
@@ -67,24 +81,9 @@ export function CalendarScreen(): ReactElement {
           )}
         </QueryContent>
         <WeekAgenda today={today} />
-        {monthStart !== currentMonthStart && <View style={styles.todayButtonClearance} />}
       </ScreenScrollView>
-      {monthStart !== currentMonthStart && (
-        <Button
-          title={t('dates.today')}
-          icon={CalendarDays}
-          variant="inverse"
-          size="small"
-          onPress={() => showMonth(currentMonthStart)}
-          style={styles.todayButton}
-        />
-      )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  calendarCard: { paddingHorizontal: spacing.sm },
-  todayButton: { position: 'absolute', bottom: spacing.md, alignSelf: 'center' },
-  todayButtonClearance: { height: minTouchSize },
-});
+const styles = StyleSheet.create({ calendarCard: { paddingHorizontal: spacing.sm } });

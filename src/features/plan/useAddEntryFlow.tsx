@@ -87,6 +87,7 @@ export function useAddEntryFlow(date: LocalDate): AddEntryFlow {
         actions={slots.map((slot) => ({
           title: t(`workout.slots.${slot}`),
           icon: slotAppearances[slot].icon,
+          iconColor: slotAppearances[slot].color,
           onPress: () => addEntry({ date, slot, templateId: template.id }),
         }))}
         onClose={closeSheet}
