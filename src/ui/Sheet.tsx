@@ -114,16 +114,16 @@ function SheetOverlay(props: SheetProps): ReactElement {
       exiting={FadeOut.duration(motionDurationMs)}
       style={StyleSheet.absoluteFill}
     >
-      <Pressable
-        role="button"
-        aria-label={t('common.dismiss')}
-        onPress={() => onClose()}
-        style={styles.backdrop}
-      />
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.keyboardArea, { paddingTop: top + spacing.xl }]}
       >
+        <Pressable
+          role="button"
+          aria-label={t('common.dismiss')}
+          onPress={() => onClose()}
+          style={styles.backdrop}
+        />
         <Animated.View
           entering={FadeInDown.duration(motionDurationMs)}
           style={[styles.panelContainer, isFullHeight && styles.fill]}
@@ -148,7 +148,7 @@ export function Sheet(props: SheetProps): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
-  keyboardArea: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  keyboardArea: { flex: 1, justifyContent: 'flex-end' },
   panelContainer: { flexShrink: 1, width: '100%', maxWidth: maxContentWidth, alignSelf: 'center' },
   fill: { flex: 1 },
   panel: {
