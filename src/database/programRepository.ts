@@ -8,7 +8,7 @@ import {
   type BundledWorkout,
   type WorkoutSettings,
 } from '@/domain/library/workoutContent';
-import { getLocalDate, listWeekdays, type LocalDate } from '@/domain/plan/localDate';
+import { getLocalDate, type LocalDate } from '@/domain/plan/localDate';
 import type { PlanEntry } from '@/domain/plan/planEntry';
 import type { Enrollment, ProgramId } from '@/domain/program/enrollment';
 import {
@@ -131,7 +131,7 @@ export async function enrollInProgram(
   const enrollment: Enrollment = {
     id: context.createId(),
     programId,
-    weekdays: listWeekdays(0).filter((weekday) => schedule.weekdays.includes(weekday)),
+    weekdays: schedule.weekdays,
     slot: schedule.slot,
     hasLeft: false,
     createdAt: context.nowMs,

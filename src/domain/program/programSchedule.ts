@@ -17,7 +17,9 @@ export function getDefaultSchedule(nowMs: number): ProgramSchedule {
   const today = getLocalDate(nowMs);
   return {
     startDate: today,
-    weekdays: [0, 2, 4].map((dayOffset) => getWeekday(addDaysToDate(today, dayOffset))),
+    weekdays: [0, 2, 4]
+      .map((dayOffset) => getWeekday(addDaysToDate(today, dayOffset)))
+      .sort((first, second) => first - second),
     slot: new Date(nowMs).getHours() < 12 ? 'morning' : 'afternoon',
   };
 }
