@@ -1,0 +1,55 @@
+/** The shorts, and the glutes that are drawn over them when an exercise targets the glutes. */
+import { getCoverage, type MuscleCoverage } from './material';
+import type { RegionShares } from './skinWeights';
+import { smoothstep, toDegrees } from '../math/scalar';
+import { rotateVector, rotateX, toLocalPoint, type Transform } from '../math/transform';
+import { add, lerpVector, type Vector } from '../math/vector';
+import { createEllipsoid } from '../sdf/shapes';
+import { STANDING_SPINE } from '../skeleton/proportions';
+
+const WAIST = { height: 1030, forwardTilt: 0.1, bandWidth: 30 };
+/** Measured down the thigh from the hip joint. */
+const HEM_DISTANCE_MM = 172;
+/**
+ * Relative to the pelvis joint. The two sides overlap at the midline, because a strip of dark
+ * fabric between them reads as underwear.
+ */
+const getGluteDistance = createEllipsoid([90, -12, -72], [132, 98, 118]);
+/** Bundles run down and outward. Their grooves make the area read as muscle and not as a patch. */
+const GLUTE_BUNDLES = { spacing: 42, lateralSlope: 0.45, grooveHalfWidth: 6, grooveDepth: 0.7 };
+
+export function getShortsCoverage(point: Vector, shares: RegionShares, thigh: Transform): number {
+  const thighPoint = toLocalPoint(thigh, point);
+  // Measured as if the figure stood upright, so that a raised thigh stays below the waist.
+  const standingPoint = lerpVector(point, add(thigh.position, thighPoint), shares.leg ** 2);
+  const hemDepth = shares.leg > shares.trunk ? HEM_DISTANCE_MM + thighPoint[1] : Infinity;
+  const depth = Math.min(getWaistDepth(standingPoint), hemDepth);
+  return getCoverage(depth) * (1 - shares.arm);
+}
+
+export function getGluteCoverage(point: Vector, thigh: Transform): MuscleCoverage {
+  // The glutes span the hip joint, so they follow half of its flexion.
+  const [, thighUp, thighForward] = rotateVector(thigh.rotation, [0, 1, 0]);
+  const rotation = rotateX(toDegrees(Math.atan2(thighForward, thighUp)) / 2);
+  const [lateral, height, forward] = toLocalPoint(
+    { position: STANDING_SPINE.pelvis, rotation },
+    point,
+  );
+  const depth = -getGluteDistance([Math.abs(lateral), height, forward]);
+  const highlight = getCoverage(Math.min(depth, getWaistDepth(point) - WAIST.bandWidth));
+
+  const { spacing, lateralSlope, grooveHalfWidth, grooveDepth } = GLUTE_BUNDLES;
+  const bundle = (height + lateralSlope * Math.abs(lateral)) / spacing;
+  const grooveDistance = Math.min(
+    Math.abs(bundle - Math.round(bundle)) * spacing,
+    Math.abs(lateral),
+  );
+  return {
+    highlight,
+    groove: highlight * grooveDepth * smoothstep(grooveHalfWidth, 0, grooveDistance),
+  };
+}
+
+function getWaistDepth([, height, forward]: Vector): number {
+  return WAIST.height - height - WAIST.forwardTilt * forward;
+}

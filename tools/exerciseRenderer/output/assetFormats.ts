@@ -1,0 +1,27 @@
+import path from 'node:path';
+
+import type { ExerciseId } from '@/domain/exercise/exercise';
+
+export interface GifFormat {
+  size: number;
+  /** A power of two. One entry is reserved for pixels that keep the previous frame's colour. */
+  paletteSize: number;
+  /** The extra RGB distance that a pixel may be off by, if that makes it compress better. */
+  colorTolerance: number;
+}
+
+export const GIF_VARIANTS = ['large', 'small'] as const;
+export type GifVariant = (typeof GIF_VARIANTS)[number];
+
+export const GIF_FORMATS: Record<GifVariant, GifFormat> = {
+  large: { size: 480, paletteSize: 64, colorTolerance: 4 },
+  small: { size: 240, paletteSize: 64, colorTolerance: 8 },
+};
+export const STILL_SIZE = 540;
+
+const ASSET_DIRECTORY = path.resolve(__dirname, '../../../assets/exercises');
+
+export function getAssetPath(exerciseId: ExerciseId, variant: GifVariant | 'still'): string {
+  const extension = variant === 'still' ? 'png' : 'gif';
+  return path.join(ASSET_DIRECTORY, variant, `${exerciseId}.${extension}`);
+}
