@@ -81,7 +81,8 @@ export function DurationField({
   onChange,
   errorMessage,
 }: FieldProps<DurationText>): ReactElement {
-  const { frameStyle, figureFontSize } = useFieldMetrics();
+  const metrics = useFieldMetrics();
+  const minWidth = getMinFieldWidth(`${value.minutes}:${value.seconds}`, '', metrics);
   const { t } = useTranslation();
   const { focusHandlers, inputRef, isFocused } = useFieldFocus();
   const inputProps = { errorMessage, inputMode: 'numeric', placeholder: '0' } as const;
@@ -91,7 +92,7 @@ export function DurationField({
       inputRef={inputRef}
       isFocused={isFocused}
       isInvalid={errorMessage !== undefined}
-      style={frameStyle}
+      style={[metrics.frameStyle, { minWidth }]}
     >
       <Row>
         <FigureInput
@@ -105,7 +106,7 @@ export function DurationField({
         <Text
           variant="figure"
           color={errorMessage === undefined ? 'text' : 'danger'}
-          style={{ fontSize: figureFontSize }}
+          style={{ fontSize: metrics.figureFontSize }}
           aria-hidden
         >
           :

@@ -11,7 +11,7 @@ export const unitGap = 2;
 /** Longer text scrolls inside the input instead of widening the field. */
 const maxVisibleLength = 6;
 
-const regularSizes = { figureFontSize: 26, unitFontSize: 14, padding: 10, minWidth: 72 };
+const regularSizes = { figureFontSize: 26, unitFontSize: 14, padding: 8, minWidth: 60 };
 const compactSizes = { figureFontSize: 22, unitFontSize: 12, padding: 5, minWidth: 48 };
 /** Below this, three regular fields in a card cannot hold "12.0 km/h". */
 const minRegularWindowWidth = 375;
@@ -31,7 +31,7 @@ export function useFieldMetrics(): FieldMetrics {
   const { figureFontSize, unitFontSize, padding, minWidth } =
     window.width < minRegularWindowWidth ? compactSizes : regularSizes;
   // A common basis gives the fields of a row equal widths. Enlarged text gets a wider one, so
-  // that the row wraps before a unit overflows.
+  // that the row wraps before a title breaks.
   const flexBasis = minWidth * (fontScale > 1 ? fontScale * 1.4 : 1);
   const frameStyle = { flexGrow: 1, flexBasis, paddingHorizontal: padding };
   const frameInset = 2 * (padding + fieldBorderWidth);

@@ -15,6 +15,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
 }));
 
+// The test renderer gives views no native tag, so every sortable list would log this warning.
+const missingScrollTagWarning = 'animatedRef is not initialized in useScrollOffset';
+const logWarning = console.warn;
+jest.spyOn(console, 'warn').mockImplementation((...values) => {
+  if (!format(...values).includes(missingScrollTagWarning)) logWarning(...values);
+});
+
 let consoleErrors: string[] = [];
 
 beforeEach(() => {

@@ -90,7 +90,7 @@ export const templates = {
     },
   },
   tabata: {
-    setRest: 'Rest between sets',
+    setRest: 'Set rest',
     exercises: 'Exercises',
     exercisesDescription: 'Optional. They take turns round by round, each with its demo.',
   },
@@ -102,7 +102,6 @@ export const templates = {
     rest: 'Enter a rest of {{min}} to {{max}} seconds.',
     weight: 'Enter {{min}} to {{max}} {{unit}}, or leave it empty.',
     duration: 'Enter a duration from {{min}} to {{max}}.',
-    speed: 'Enter a speed from {{min}} to {{max}} {{unit}}.',
     incline: 'Enter an incline from {{min}} to {{max}}%.',
     cadence: 'Enter {{min}} to {{max}} rpm, or leave it empty.',
     repeats: 'Enter {{min}} to {{max}} repeats.',

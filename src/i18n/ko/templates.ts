@@ -104,7 +104,6 @@ export const templates: typeof english = {
     rest: '휴식은 {{min}}~{{max}}초로 입력해 주세요.',
     weight: '무게는 {{min}}~{{max}} {{unit}} 사이로 입력하거나 비워 두세요.',
     duration: '시간은 {{min}}~{{max}} 사이로 입력해 주세요.',
-    speed: '속도는 {{min}}~{{max}} {{unit}} 사이로 입력해 주세요.',
     incline: '경사는 {{min}}~{{max}}%로 입력해 주세요.',
     cadence: '케이던스는 {{min}}~{{max}} rpm 사이로 입력하거나 비워 두세요.',
     repeats: '반복은 {{min}}~{{max}}회로 입력해 주세요.',

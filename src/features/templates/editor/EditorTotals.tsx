@@ -36,8 +36,8 @@ export function EditorTotals({ definition, errorMessage }: EditorTotalsProps): R
     setCount === 0 ? null : t('templates.setCount', { count: setCount }),
   );
   const total = isApproximate
-    ? { value: `~${Math.max(1, Math.round(durationSec / 60))}`, unit: t('workout.minutesUnit') }
-    : { value: segments.length === 0 ? '–:––' : formatDuration(durationSec) };
+    ? { value: `≈${Math.max(1, Math.round(durationSec / 60))}`, unit: t('workout.minutesUnit') }
+    : { value: segments.length === 0 ? '–' : formatDuration(durationSec) };
 
   return (
     <Row gap="lg" style={styles.totals}>

@@ -47,7 +47,7 @@ export const ItemControls = memo(function ItemControls({
 
 const styles = StyleSheet.create({
   // Aligns the handle's icon, rather than its touch target, with the card's content.
-  controls: { marginRight: -spacing.lg },
+  controls: { marginRight: -spacing.md },
   handle: {
     width: minTouchSize,
     height: minTouchSize,

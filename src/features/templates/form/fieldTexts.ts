@@ -3,8 +3,8 @@ import type { TFunction } from 'i18next';
 import { templateLimits as limits } from '@/domain/template/limits';
 import type { TemplateType } from '@/domain/template/template';
 import { formatMinutesAndSeconds } from '@/domain/units/duration';
-import { speedRanges, speedUnitSymbols } from '@/domain/units/speed';
 import { weightRanges } from '@/domain/units/weight';
+import { formatSpeedRangeError } from '@/i18n/formatSpeedRangeError';
 
 import type { DisplayedUnits } from './parseFormValues';
 
@@ -75,11 +75,7 @@ export function getRangeMessage(
     case 'weightKg':
       return t('templates.rangeErrors.weight', { ...weightRanges[weightUnit], unit: weightUnit });
     case 'speedKmh':
-      return t('templates.rangeErrors.speed', {
-        min: speedRanges[distanceUnit].min.toFixed(1),
-        max: speedRanges[distanceUnit].max.toFixed(1),
-        unit: speedUnitSymbols[distanceUnit],
-      });
+      return formatSpeedRangeError(distanceUnit, t);
     case 'inclinePct':
       return t('templates.rangeErrors.incline', limits.inclinePct);
     case 'cadenceRpm':

@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
 import type { z } from 'zod';
 
+import { getExercise } from '@/domain/exercise/catalog';
+import type { Settings } from '@/domain/settings/settings';
 import { maxStagesDurationSec, templateLimits } from '@/domain/template/limits';
 import type { TemplateDefinition } from '@/domain/template/template';
 import { templateDefinitionSchema } from '@/domain/template/templateSchema';
-import { getExercise } from '@/domain/exercise/catalog';
-import type { Settings } from '@/domain/settings/settings';
 
 import { fieldNames, getFieldTitle } from './fieldTexts';
 import type { FormValues } from './formValues';

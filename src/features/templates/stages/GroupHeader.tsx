@@ -49,7 +49,7 @@ export function GroupHeader({
               range={templateLimits.repeatCount}
               onChange={(count) => onChangeRepeatCount(String(count))}
             >
-              <Row gap="xs">
+              <Row>
                 <Text variant="smallFigure" aria-hidden>
                   ×
                 </Text>
@@ -75,5 +75,5 @@ export function GroupHeader({
 
 const styles = StyleSheet.create({
   title: { minHeight: minTouchSize },
-  repeatInput: { minWidth: 24, maxWidth: 56, minHeight: minTouchSize },
+  repeatInput: { minWidth: 20, maxWidth: 56, minHeight: minTouchSize, textAlign: 'center' },
 });

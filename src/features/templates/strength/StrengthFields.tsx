@@ -50,7 +50,8 @@ export function StrengthFields({
   function changeExercise(item: StrengthItemValues, exerciseId: ExerciseId): void {
     setItemToChange(null);
     if (exerciseId === item.exerciseId) return;
-    const { mode, weightKg } = createDefaultItemValues(exerciseId);
+    const { weightKg } = createDefaultItemValues(exerciseId);
+    const mode = getExercise(exerciseId).isHold ? 'time' : item.mode;
     changeItem({ ...item, exerciseId, mode, weightKg });
   }
 
