@@ -57,7 +57,8 @@ export function MonthGrid({
           {listMonthWeeks(monthStart, firstWeekday).map((week, weekIndex) => (
             <Row key={weekIndex} align="stretch">
               {week.map((date, columnIndex) => (
-                <View key={columnIndex} style={styles.column}>
+                // The date is the key, so that a press cannot carry over to another month's day.
+                <View key={date ?? columnIndex} style={styles.column}>
                   {date !== null && renderDay(date)}
                 </View>
               ))}

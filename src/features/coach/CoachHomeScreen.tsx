@@ -14,11 +14,12 @@ import { Screen, ScreenScrollView } from '@/ui/Screen';
 
 import { CoachHeader } from './CoachHeader';
 import { AllDoneCard, NothingPlannedCard } from './DayStatusCards';
-import { FirstLaunchContent } from './FirstLaunchContent';
+import { FirstWorkoutCard } from './FirstWorkoutCard';
 import { LastSessionSection } from './LastSessionSection';
 import { MissedWorkoutSection } from './MissedWorkoutSection';
 import { NextWorkoutSection } from './NextWorkoutSection';
 import { QuickStartSection } from './QuickStartSection';
+import { SetupSection } from './SetupSection';
 import { TodaySlotCard } from './TodaySlotCard';
 
 interface CoachContentProps {
@@ -32,8 +33,14 @@ function CoachContent({ today, overview, latestSession }: CoachContentProps): Re
   const navigation = useNavigation();
 
   const hasPlan = todayWorkouts.length > 0 || missedWorkouts.length > 0 || nextWorkout !== null;
-  if (!hasPlan && quickStartTemplates.length === 0 && latestSession === null) {
-    return <FirstLaunchContent />;
+  const needsSetup = !hasPlan && quickStartTemplates.length === 0;
+  if (needsSetup && latestSession === null) {
+    return (
+      <>
+        <FirstWorkoutCard />
+        <SetupSection />
+      </>
+    );
   }
 
   const sessionStatuses = todayWorkouts.map(({ session }) => session?.status ?? null);
@@ -57,6 +64,7 @@ function CoachContent({ today, overview, latestSession }: CoachContentProps): Re
       )}
       <QuickStartSection templates={quickStartTemplates} />
       {latestSession !== null && <LastSessionSection session={latestSession} today={today} />}
+      {needsSetup && <SetupSection />}
     </>
   );
 }

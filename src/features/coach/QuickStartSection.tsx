@@ -13,9 +13,7 @@ import { TouchableCard } from '@/ui/Card';
 import { Column } from '@/ui/Flex';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Text } from '@/ui/Text';
-import { maxFontScale, screenMargin, spacing } from '@/ui/tokens';
-
-const baseCardWidth = 148;
+import { screenMargin, spacing } from '@/ui/tokens';
 
 interface QuickStartCardProps {
   definition: TemplateDefinition;
@@ -26,17 +24,17 @@ function QuickStartCard({ definition, templateId }: QuickStartCardProps): ReactE
   const { t } = useTranslation();
   const startWorkout = useStartWorkout();
   const { segments, durationText, subtitle } = useTemplateSummary(definition);
-  const width = baseCardWidth * Math.min(useWindowDimensions().fontScale, maxFontScale);
+  const nameLineCount = Math.ceil(useWindowDimensions().fontScale);
   return (
     <TouchableCard
       label={t('coach.quickStartLabel', { name: definition.name })}
       accessibilityHint={subtitle}
       onPress={() => startWorkout({ definition, templateId })}
-      style={[styles.card, { width }]}
+      style={styles.card}
     >
       <WorkoutProfile segments={segments} height={28} maxBarCount={30} />
       <Column>
-        <Text variant="rowTitle" numberOfLines={1}>
+        <Text variant="rowTitle" numberOfLines={nameLineCount}>
           {definition.name}
         </Text>
         <Text variant="secondary" color="textMuted">
@@ -88,5 +86,5 @@ export function QuickStartSection({ templates }: { templates: readonly Template[
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -screenMargin },
   rowContent: { gap: spacing.md, paddingHorizontal: screenMargin },
-  card: { gap: spacing.sm },
+  card: { minWidth: 148, maxWidth: 260, gap: spacing.sm },
 });

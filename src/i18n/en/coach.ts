@@ -8,11 +8,14 @@ export const coach = {
   lastSession: 'Last session',
   emptySlot: 'Nothing planned',
   upNext: 'Up next',
-  welcome: {
-    tabataOverline: 'Try it now — no setup needed',
-    tabataDescription: 'Pick any move. Go hard for 20 seconds, rest for 10, eight times.',
-    nextSteps: 'Make it your own',
-    libraryHint: 'Single workouts and multi-week programs',
+  firstWorkout: {
+    title: 'Try it now — no setup needed',
+    description: 'Pick any move: 20 seconds on, 10 seconds off.',
+  },
+  setup: {
+    title: 'Make it your own',
+    library: 'Ready-made workouts',
+    libraryHint: 'Including multi-week programs',
     templateHint: 'Strength, running, cycling or Tabata',
   },
   nothingPlanned: {

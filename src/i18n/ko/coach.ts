@@ -10,11 +10,14 @@ export const coach: typeof english = {
   lastSession: '최근 운동',
   emptySlot: '계획 없음',
   upNext: '다음 운동',
-  welcome: {
-    tabataOverline: '준비 없이 바로 해 보세요',
-    tabataDescription: '원하는 동작으로 20초 운동, 10초 휴식을 여덟 번 반복해요.',
-    nextSteps: '나에게 맞게 시작하기',
-    libraryHint: '하루 운동부터 몇 주 프로그램까지',
+  firstWorkout: {
+    title: '설정 없이 바로 해 보세요',
+    description: '원하는 동작을 20초 하고 10초 쉬면 돼요.',
+  },
+  setup: {
+    title: '나에게 맞게 시작하기',
+    library: '추천 운동',
+    libraryHint: '하루 운동부터 주 단위 프로그램까지',
     templateHint: '근력, 러닝, 사이클, 타바타',
   },
   nothingPlanned: {
@@ -33,7 +36,7 @@ export const coach: typeof english = {
     markAsDone: '했어요',
     reschedule: '일정 변경',
     skip: '건너뛰기',
-    skipped: '{{name}} 운동을 건너뛰었어요',
+    skipped: '건너뛰었어요: {{name}}',
     programRescheduled: '남은 프로그램을 다음 운동 요일로 옮겼어요',
   },
 };
