@@ -1,7 +1,11 @@
+import { getExercise } from '@/domain/exercise/catalog';
+import { getLibraryWorkout } from '@/domain/library/libraryWorkouts';
+
 import { expect, test as screenshotTest } from '../support/screenshotTest';
 
 interface Player {
   startWorkout: (templateName: string, scenario?: string) => Promise<void>;
+  startLibraryWorkout: (workoutId: string) => Promise<void>;
   advanceTime: (durationSec: number) => Promise<void>;
   skipSegments: (count: number) => Promise<void>;
   endWorkout: () => Promise<void>;
@@ -22,7 +26,7 @@ function freezeTime() {
 }
 
 const test = screenshotTest.extend<{ player: Player }>({
-  player: async ({ page, t, openApp, pressButton, captureState }, provide) => {
+  player: async ({ page, t, language, openApp, pressButton, captureState }, provide) => {
     let frozenClock;
     await provide({
       async startWorkout(templateName, scenario = 'sample') {
@@ -31,6 +35,14 @@ const test = screenshotTest.extend<{ player: Player }>({
         await pressButton(t('common.moreActions', { name: templateName }));
         frozenClock = await page.evaluateHandle(freezeTime);
         await pressButton(t('common.start'));
+      },
+      async startLibraryWorkout(workoutId) {
+        const name = getLibraryWorkout(workoutId).name[language];
+        await openApp();
+        await pressButton(t('workout.browseLibrary'));
+        await pressButton(name);
+        frozenClock = await page.evaluateHandle(freezeTime);
+        await pressButton(t('common.startWorkout', { name }));
       },
       async advanceTime(durationSec) {
         await frozenClock.evaluate(
@@ -98,7 +110,7 @@ test('overview, dumbbell set and timed set', async ({
   await player.startWorkout('Full body');
   await page.getByRole('button', { name: `${t('player.next')}:` }).click();
   await captureState('player-overview');
-  await page.getByRole('button', { name: t('common.dismiss') }).click({ position: { x: 9, y: 9 } });
+  await pressButton(t('common.close'));
   await player.skipSegments(13);
   await player.advanceTime(12);
   await captureState('player-dumbbell-set');
@@ -142,8 +154,27 @@ test('Tabata', async ({ player, captureState }) => {
   await player.startWorkout('Classic Tabata');
   await player.advanceTime(46);
   await captureState('player-tabata');
+  await player.advanceTime(17);
+  await captureState('player-tabata-rest');
   await player.endWorkout();
   await captureState('summary-discard-only');
+});
+
+test('Tabata with exercises', async ({ player, captureState }) => {
+  await player.startLibraryWorkout('tripleTabata');
+  await player.advanceTime(14);
+  await captureState('player-tabata-exercise');
+});
+
+test('long exercise name', async ({ player, page, t, language }) => {
+  await player.startLibraryWorkout('dumbbellFullBody');
+  await page.getByRole('button', { name: `${t('player.next')}:` }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: getExercise('romanianDeadlift').name[language] })
+    .first()
+    .click();
+  await player.captureOrientations('player-long-exercise-name');
 });
 
 test('voice unavailable', async ({ player, page, t, captureState }) => {

@@ -29,7 +29,7 @@ interface PlayerControllerOptions {
 /** Owns the one active workout from its start or recovery until it is saved or discarded. */
 export interface PlayerController {
   subscribe(listener: () => void): Unsubscribe;
-  /** The latest workout. It remains after closing, while its screen animates out. */
+  /** The latest workout. It remains after Save or Discard, because its screen closes later. */
   getRunner(): WorkoutRunner | null;
   hasActiveWorkout(): boolean;
   /** Does nothing while another workout is active. */

@@ -28,6 +28,8 @@ export interface WorkoutRunner {
   getSnapshot(): PlayerSnapshot;
   getNowMs(): number;
   isVoiceUnavailable(): boolean;
+  /** Uses an unavailable voice again, and warns again if it is still unavailable. */
+  retryVoice(): void;
   dispatch(action: PlayerAction): void;
   dispose(): void;
 }
@@ -53,6 +55,10 @@ export function createWorkoutRunner(options: WorkoutRunnerOptions): WorkoutRunne
   let isForeground = appState.isForeground();
   let cancelTimeout: (() => void) | null = null;
 
+  function checkVoice(): void {
+    voice.checkAvailability(getSettings().voiceLanguage);
+  }
+
   /** The earliest of the next cue, the segment's end and the timer's next second. */
   function scheduleTick(currentState: PlayerState, nextCueAtMs: number | null): void {
     const { updatedAtMs, segmentElapsedMs } = currentState;
@@ -73,7 +79,7 @@ export function createWorkoutRunner(options: WorkoutRunnerOptions): WorkoutRunne
     const nextCueAtMs = isForeground ? cueDispatcher.playDueCues(nextState, action.type) : null;
     snapshot = getPlayerSnapshot(nextState, nowMs);
     if (isForeground && nextState.status === 'running') scheduleTick(nextState, nextCueAtMs);
-    if (state.isMuted && !nextState.isMuted) voice.checkAvailability(getSettings().voiceLanguage);
+    if (state.isMuted && !nextState.isMuted) checkVoice();
 
     const isTransition =
       nextState.attemptNumber !== state.attemptNumber || nextState.status !== state.status;
@@ -91,13 +97,17 @@ export function createWorkoutRunner(options: WorkoutRunnerOptions): WorkoutRunne
     if (!isForeground) output.stop();
     dispatch({ type: isForeground ? 'catchUp' : 'tick' });
   });
-  if (isInProgress(state) && !state.isMuted) voice.checkAvailability(getSettings().voiceLanguage);
+  if (isInProgress(state) && !state.isMuted) checkVoice();
 
   return {
     getState: () => state,
     getSnapshot: () => snapshot,
     getNowMs,
     isVoiceUnavailable: voice.isUnavailable,
+    retryVoice() {
+      checkVoice();
+      onUpdate();
+    },
     dispatch,
     dispose() {
       cancelTimeout?.();

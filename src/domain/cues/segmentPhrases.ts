@@ -109,16 +109,17 @@ export function listOpeningPhrases(
   context: SegmentContext,
   { wasAnnounced, isShort }: OpeningOptions,
 ): Phrase[] {
-  const { segment } = context;
+  const { segment, previous } = context;
   if (segment.kind === 'rest') return listRestPhrases(context, isShort);
 
   const repeatPhrase = getRepeatPhrase(segment);
   const isFirstRepeat = repeatPhrase === null;
+  const continuesRound = segment.set === null && segment.round?.index === previous?.round?.index;
   const statesDuration = segment.repCount === null && isFirstRepeat && !isShort;
   const phrases: (Phrase | null)[] = [
     wasAnnounced ? null : getTitlePhrase(segment),
     { type: 'go' },
-    isShort ? null : repeatPhrase,
+    isShort || continuesRound ? null : repeatPhrase,
     statesDuration ? { type: 'duration', durationSec: segment.durationSec } : null,
     isFirstRepeat || !wasAnnounced ? getRepsPhrase(segment) : null,
     isSecondaryTargetNew(context) || !wasAnnounced ? getSecondaryTarget(segment) : null,

@@ -6,5 +6,5 @@ import type { ColorName } from '@/ui/tokens';
 /** The colour of the ring and the background tint. */
 export function getPhaseColor(state: PlayerState): ColorName {
   if (state.status === 'paused') return 'textMuted';
-  return intensityColors[findCurrentSegment(state)?.intensity ?? 'moderate'];
+  return intensityColors[findCurrentSegment(state)?.intensity ?? 'rest'];
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useUnitFormatters } from '@/components/useUnitFormatters';
 import { getExercise } from '@/domain/exercise/catalog';
 import { isCyclingInterval } from '@/domain/player/timeline';
-import type { Segment } from '@/domain/template/segment';
+import type { Segment, SequencePosition } from '@/domain/template/segment';
 import { formatDuration } from '@/domain/units/duration';
 import { joinDetails } from '@/i18n/joinDetails';
 import { useLanguage } from '@/i18n/useLanguage';
@@ -20,6 +20,15 @@ export function useSegmentFormatters(): SegmentFormatters {
   const { t } = useTranslation();
   const language = useLanguage();
   const { formatSpeed, formatIncline, formatCadence, formatWeight } = useUnitFormatters();
+
+  function formatOrdinal(
+    unit: 'set' | 'round' | 'interval',
+    position: SequencePosition | null,
+  ): string | null {
+    if (position === null || position.count === 1) return null;
+    return t(`player.positions.${unit}`, { ordinal: position.index + 1, total: position.count });
+  }
+
   return {
     formatName: ({ exerciseId, kind }) =>
       exerciseId === null
@@ -27,13 +36,9 @@ export function useSegmentFormatters(): SegmentFormatters {
         : getExercise(exerciseId).name[language],
 
     formatPosition: ({ kind, set, round }) => {
-      const position = round ?? set;
-      if (kind === 'rest' || position === null || position.count === 1) return null;
-      const roundKey = set === null ? 'interval' : 'round';
-      return t(`player.positions.${round === null ? 'set' : roundKey}`, {
-        ordinal: position.index + 1,
-        total: position.count,
-      });
+      if (kind === 'rest') return null;
+      const roundText = formatOrdinal(set === null ? 'interval' : 'round', round);
+      return joinDetails(roundText, formatOrdinal('set', set)) || null;
     },
 
     formatTargets: (segment) => {

@@ -34,7 +34,7 @@ export const player = {
     end: 'End',
     mute: 'Mute voice',
     unmute: 'Unmute voice',
-    voiceUnavailable: 'Voice unavailable',
+    retryVoice: 'Try the voice again',
     extendRest: '+{{count}} s',
     extendRestLabel: 'Add {{count}} seconds',
     showSteps: 'How to do {{name}}',
@@ -54,7 +54,7 @@ export const player = {
   },
   repCounting: {
     title: 'Count my reps',
-    hint: 'The coach counts each rep, then starts your rest',
+    hint: 'Counts aloud, then starts your rest',
     tempo: 'Tempo',
     tempos: { slow: 'Slow', normal: 'Normal', fast: 'Fast' },
   },

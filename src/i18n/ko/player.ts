@@ -36,7 +36,7 @@ export const player: typeof english = {
     end: '종료',
     mute: '음성 끄기',
     unmute: '음성 켜기',
-    voiceUnavailable: '음성 사용 불가',
+    retryVoice: '음성 다시 시도',
     extendRest: '+{{count}}초',
     extendRestLabel: '{{count}}초 더 쉬기',
     showSteps: '{{name}} 하는 법',

@@ -24,6 +24,14 @@ interface NextContentProps {
   isProminent: boolean;
 }
 
+/** Empty without a segment. A plain Tabata round has no targets, so it adds its position. */
+function useDetailsText(segment: Segment | null): string {
+  const { formatPosition, formatTargets } = useSegmentFormatters();
+  if (segment === null) return '';
+  const isPlainRound = segment.set !== null && segment.exerciseId === null;
+  return joinDetails(formatTargets(segment), isPlainRound ? formatPosition(segment) : null);
+}
+
 function ProminentTargets({ segment, size }: { segment: Segment; size: number }): ReactElement {
   const { formatSpeed, formatIncline } = useUnitFormatters();
   return (
@@ -37,7 +45,8 @@ export function NextRow({ segment, isProminent }: NextContentProps): ReactElemen
   const { t } = useTranslation();
   const styles = useStyles();
   const { isCompact } = usePlayerMetrics();
-  const { formatName, formatTargets } = useSegmentFormatters();
+  const { formatName } = useSegmentFormatters();
+  const detailsText = useDetailsText(segment);
   const color = useColors()[segment === null ? 'success' : intensityColors[segment.intensity]];
   return (
     <Row
@@ -58,7 +67,7 @@ export function NextRow({ segment, isProminent }: NextContentProps): ReactElemen
       )}
       {segment !== null && !isProminent && (
         <PlayerText variant="secondary" color="textMuted">
-          {formatTargets(segment)}
+          {detailsText}
         </PlayerText>
       )}
     </Row>
@@ -68,7 +77,8 @@ export function NextRow({ segment, isProminent }: NextContentProps): ReactElemen
 export function NextLine({ segment, isProminent }: NextContentProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatName, formatTargets } = useSegmentFormatters();
+  const { formatName } = useSegmentFormatters();
+  const detailsText = useDetailsText(segment);
   return (
     <Row justify="center" wraps style={styles.line}>
       <PlayerText variant="secondaryStrong" color="textMuted">{`${t('player.next')}:`}</PlayerText>
@@ -80,10 +90,7 @@ export function NextLine({ segment, isProminent }: NextContentProps): ReactEleme
         </PlayerText>
       )}
       {segment !== null && !isProminent && (
-        <PlayerText
-          variant="secondaryStrong"
-          color="textMuted"
-        >{`· ${formatTargets(segment)}`}</PlayerText>
+        <PlayerText variant="secondaryStrong" color="textMuted">{`· ${detailsText}`}</PlayerText>
       )}
     </Row>
   );

@@ -14,7 +14,6 @@ import {
 import { Row } from '@/ui/Flex';
 import { IconButton } from '@/ui/IconButton';
 import { createThemedStyles } from '@/ui/theme';
-import { showToast } from '@/ui/toast';
 
 import { PillButton } from '../PillButton';
 import { PlayerText } from '../PlayerText';
@@ -23,7 +22,7 @@ import { OptionsSheet } from '../sheets/OptionsSheet';
 
 function VoiceButton(): ReactElement {
   const { t } = useTranslation();
-  const { dispatch } = useWorkoutRunner();
+  const { dispatch, retryVoice } = useWorkoutRunner();
   const { isMuted, isLocked } = usePlayerState();
   const isVoiceUnavailable = useIsVoiceUnavailable();
   const sharedProps = { isDisabled: isLocked, style: useStyles().control };
@@ -31,8 +30,8 @@ function VoiceButton(): ReactElement {
     return (
       <IconButton
         icon={Vibrate}
-        label={t('player.controls.voiceUnavailable')}
-        onPress={() => showToast(t('player.warnings.voiceUnavailable'), { tone: 'info' })}
+        label={t('player.controls.retryVoice')}
+        onPress={retryVoice}
         {...sharedProps}
       />
     );

@@ -88,7 +88,7 @@ export function TabataTiles({
   return (
     <>
       <PositionTile title={t('player.round')} position={round} />
-      <PositionTile title={t('player.set')} position={set} />
+      {set.count > 1 && <PositionTile title={t('player.set')} position={set} />}
     </>
   );
 }

@@ -6,7 +6,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { usePlayerState } from '@/activeWorkout/useActiveWorkout';
 import { findCurrentSegment } from '@/domain/player/timeline';
-import { formatDuration } from '@/domain/units/duration';
+import { formatMinutesAndSeconds } from '@/domain/units/duration';
 import { Text, type TextProps } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
 import type { ColorName } from '@/ui/tokens';
@@ -47,7 +47,7 @@ function Ring({ diameter, color }: { diameter: number; color: ColorName }): Reac
 }
 
 function RingText({ size, ...textProps }: TextProps & { size: number }): ReactElement {
-  const style = { fontSize: Math.round(size), lineHeight: Math.round(size * 1.25) };
+  const style = { fontSize: Math.round(size), lineHeight: Math.round(size * 1.4) };
   return <Text allowFontScaling={false} style={style} {...textProps} />;
 }
 
@@ -67,7 +67,7 @@ export function TimerRing(): ReactElement {
     if (isPaused) return name;
     // The empty line keeps the timer centred.
     if (segment === null) return ' ';
-    const total = formatDuration(segment.durationSec + state.restExtensionMs / 1000);
+    const total = formatMinutesAndSeconds(segment.durationSec + state.restExtensionMs / 1000);
     // A Tabata round has its position in the tiles below.
     return (
       (segment.set === null ? formatPosition(segment) : null) ?? t('player.ofTotal', { total })

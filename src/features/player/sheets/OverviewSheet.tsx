@@ -9,6 +9,7 @@ import { intensityColors } from '@/components/intensityColors';
 import { findSegment, getTimeline } from '@/domain/player/timeline';
 import type { Segment } from '@/domain/template/segment';
 import { joinDetails } from '@/i18n/joinDetails';
+import { Button } from '@/ui/Button';
 import { Divider } from '@/ui/Card';
 import { Dot } from '@/ui/Dot';
 import { Column } from '@/ui/Flex';
@@ -77,6 +78,9 @@ export function OverviewSheet({ onClose }: { onClose: () => void }): ReactElemen
       title={t('player.overview.title')}
       subtitle={t('player.overview.subtitle')}
       isFullHeight
+      footer={
+        <Button title={t('common.close')} variant="secondary" size="small" onPress={onClose} />
+      }
       onClose={onClose}
     >
       <FlashList

@@ -22,6 +22,8 @@ const badgesByOutcome = {
   tooShort: { icon: TimerOff, background: 'control', content: 'text' },
 } as const;
 
+const noBreakSpace = '\u00A0';
+
 interface SummaryHeaderProps {
   state: PlayerState;
   outcome: keyof typeof badgesByOutcome;
@@ -49,7 +51,7 @@ export function SummaryHeader({ state, outcome }: SummaryHeaderProps): ReactElem
         {t(`summary.titles.${outcome}`)}
       </Text>
       <Text color="textMuted" align="center">
-        {joinDetails(state.definition.name, startTime)}
+        {joinDetails(state.definition.name, startTime.replaceAll(' ', noBreakSpace))}
       </Text>
     </Column>
   );

@@ -28,7 +28,7 @@ function TooShortSummary({ onDiscard }: { onDiscard: () => void }): ReactElement
         </Column>
       </ScreenScrollView>
       <ScreenFooter>
-        <Button title={t('summary.discard')} variant="secondary" onPress={onDiscard} />
+        <Button title={t('summary.discard')} variant="inverse" onPress={onDiscard} />
       </ScreenFooter>
     </>
   );
