@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { getExercise } from '@/domain/exercise/catalog';
+
 import { test } from '../support/screenshotTest';
 
 const toastDurationMs = 4000;
@@ -100,4 +102,76 @@ test('adding a past workout', async ({ page, t, openApp, pressButton, captureSta
 
   await pressButton(t('common.save'));
   await captureState('history-add-save-failed');
+});
+
+test('marking an entry as done', async ({
+  page,
+  t,
+  openApp,
+  openTab,
+  pressButton,
+  captureState,
+}) => {
+  await openApp('sample');
+  await openTab('Plan');
+  await page
+    .getByRole('button', { name: /^(Thursday, January 14|1월 14일)/ })
+    .first()
+    .click();
+  await pressButton(t('common.moreActions', { name: 'Speed intervals' }));
+  await pressButton(t('plan.actions.markAsDone'));
+  await captureState('history-mark-as-done');
+});
+
+test('partial session', async ({ page, t, openApp, pressButton, captureState }) => {
+  await openApp('sample');
+  await pressButton(t('common.startWorkout', { name: 'Speed intervals' }));
+  await page.clock.fastForward('07:30');
+  await pressButton(t('player.controls.end'));
+  await pressButton(t('player.endConfirmation.confirm'));
+  await pressButton(t('common.save'));
+  await findSessionRow(page, 'Speed intervals').click();
+  await page.clock.runFor(toastDurationMs);
+  await captureState('history-detail-partial');
+  await captureState('history-detail-partial-items', {
+    subject: page.getByText(t('history.items.notDone')),
+  });
+});
+
+test('session of a deleted template', async ({
+  page,
+  t,
+  openApp,
+  openTab,
+  pressButton,
+  captureState,
+}) => {
+  await openApp('sample');
+  await openTab('Workout');
+  await pressButton(t('common.moreActions', { name: 'Legs' }));
+  await pressButton(t('common.delete'));
+  await pressButton(t('templates.deletion.confirm'));
+  await openTab('Coach');
+  await findSessionRow(page, 'Legs').click();
+  await page.clock.runFor(toastDurationMs);
+  await captureState('history-detail-deleted-template');
+});
+
+test('exercise trend', async ({
+  page,
+  t,
+  language,
+  openApp,
+  openTab,
+  pressButton,
+  captureState,
+}) => {
+  await openApp('sample');
+  await openTab('Workout');
+  await page.getByRole('radio', { name: t('common.workoutSections.exercises') }).click();
+  await page.getByRole('radio', { name: t('workout.bodyAreas.upperBody') }).click();
+  await pressButton(getExercise('bicepsCurl').name[language]);
+  await captureState('history-exercise-trend', {
+    subject: page.getByRole('group', { name: t('progress.exercise.trend') }),
+  });
 });

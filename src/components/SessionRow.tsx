@@ -1,18 +1,19 @@
-import { isSameYear } from 'date-fns/isSameYear';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { countDaysBetween, parseLocalDate, type LocalDate } from '@/domain/plan/localDate';
+import { addMonthsToDate, getWeekStart, type LocalDate } from '@/domain/plan/localDate';
 import type { SessionHeader } from '@/domain/session/session';
 import { formatDuration } from '@/domain/units/duration';
-import { isInRange } from '@/domain/units/numbers';
 import { joinDetails } from '@/i18n/joinDetails';
 import { useDateFormatters } from '@/i18n/useDateFormatters';
+import { useFirstWeekday } from '@/services/useFirstWeekday';
 import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
 
 import { TemplateTypeTile } from './TemplateTypeTile';
 import { useUnitFormatters } from './useUnitFormatters';
+
+const maxMonthCountWithoutYear = 6;
 
 interface SessionRowProps {
   session: SessionHeader;
@@ -24,14 +25,15 @@ export function SessionRow({ session, today, onPress }: SessionRowProps): ReactE
   const { t } = useTranslation();
   const { formatDate, formatRelativeDay } = useDateFormatters();
   const { formatDistance } = useUnitFormatters();
+  const firstWeekday = useFirstWeekday();
   const { templateName, type, localDate, distanceKm, perceivedEffort } = session;
 
   function formatSessionDate(): string {
-    if (isInRange(countDaysBetween(localDate, today), { min: 0, max: 6 })) {
-      return formatRelativeDay(localDate, today) ?? formatDate(localDate, 'shortWeekday');
+    if (getWeekStart(localDate, firstWeekday) === getWeekStart(today, firstWeekday)) {
+      return formatDate(localDate, 'shortWeekday');
     }
-    const isThisYear = isSameYear(parseLocalDate(localDate), parseLocalDate(today));
-    return formatDate(localDate, isThisYear ? 'shortWeekdayMonthDay' : 'shortMonthDayYear');
+    const needsYear = localDate < addMonthsToDate(today, -maxMonthCountWithoutYear);
+    return formatDate(localDate, needsYear ? 'shortMonthDayYear' : 'shortWeekdayMonthDay');
   }
 
   function formatResult(): string {
@@ -41,12 +43,12 @@ export function SessionRow({ session, today, onPress }: SessionRowProps): ReactE
     return t(`workout.types.${type}`);
   }
 
-  const subtitle = joinDetails(formatSessionDate(), formatResult());
+  const dateText = formatRelativeDay(localDate, today) ?? formatSessionDate();
   const durationText = formatDuration(session.activeSec);
   return (
     <ListRow
       title={templateName}
-      subtitle={subtitle}
+      subtitle={joinDetails(dateText, formatResult())}
       label={`${templateName}, ${durationText}`}
       leading={<TemplateTypeTile type={type} />}
       trailing={

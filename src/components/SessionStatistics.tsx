@@ -6,6 +6,7 @@ import type { Session } from '@/domain/session/session';
 import { formatSessionDistance, hasDistance } from '@/domain/session/sessionDistance';
 import { getSessionTotals } from '@/domain/session/sessionTotals';
 import { formatDuration, formatMinutesAndSeconds } from '@/domain/units/duration';
+import { sumBy } from '@/domain/units/numbers';
 import { getPaceSec } from '@/domain/units/pace';
 import { formatSpeedValue, speedUnitSymbols } from '@/domain/units/speed';
 import { useSettings } from '@/queries/settings';
@@ -26,8 +27,8 @@ const setLabelKeys = {
   cycling: 'history.statistics.intervals',
 } as const;
 
-/** Below this, "1:46:00", "15.45 km" and "6:52 /km" do not fit one row at the large size. */
-const minLargeFigureWindowWidth = 390;
+/** The window width that each character needs for the figures to fit one row at the large size. */
+const largeCharacterWidth = 21;
 
 /** The distance with the average pace or speed. Empty if the session has no distance. */
 function useDistanceFigures(session: Session): Figure[] {
@@ -71,13 +72,15 @@ function useSetFigures(session: Session): Figure[] {
 
 export function SessionStatistics({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();
-  const size = useWindowDimensions().width < minLargeFigureWindowWidth ? 'figure' : 'statistic';
+  const { width } = useWindowDimensions();
   const distanceFigures = useDistanceFigures(session);
   const setFigures = useSetFigures(session);
   const figures: Figure[] = [
     { label: t('workout.measures.duration'), value: formatDuration(session.activeSec) },
     ...(distanceFigures.length > 0 ? distanceFigures : setFigures),
   ];
+  const characterCount = sumBy(figures, ({ value, unit = '' }) => value.length + unit.length);
+  const size = characterCount * largeCharacterWidth <= width ? 'statistic' : 'figure';
   return (
     <Card>
       <Row gap="sm" wraps>

@@ -65,8 +65,10 @@ function ChartText({
 function Bars({ columns, highlightedIndex }: ColumnChartProps): ReactElement {
   const colors = useColors();
   const { columnCount, columnWidth } = useChartLayout();
+  const maxValue = Math.max(1, ...columns.map((column) => column.value));
   const data = columns.map(({ value, valueText }, index): BarDataItem => ({
-    value,
+    // Whole points, because fractional heights put the bars on different baselines.
+    value: Math.round((value / maxValue) * maxBarHeight),
     frontColor: index === highlightedIndex ? colors.accent : colors.inactive,
     topLabelComponent: () => (
       <ChartText text={valueText} isHighlighted={index === highlightedIndex} />
@@ -75,14 +77,14 @@ function Bars({ columns, highlightedIndex }: ColumnChartProps): ReactElement {
   return (
     <BarChart
       data={data}
-      maxValue={Math.max(1, ...columns.map((column) => column.value))}
+      maxValue={maxBarHeight}
       width={columnCount * columnWidth}
       height={maxBarHeight}
       minHeight={3}
       barWidth={columnWidth - barGap}
       barBorderRadius={8}
       spacing={barGap}
-      initialSpacing={barGap / 2}
+      initialSpacing={0}
       endSpacing={0}
       yAxisExtraHeight={valueTextHeight}
       topLabelContainerStyle={[styles.valueText, { width: columnWidth }]}
@@ -105,7 +107,7 @@ export function ColumnChart(props: ColumnChartProps): ReactElement {
   const columnStyle = [styles.column, { width: useChartLayout().columnWidth }];
   return (
     <View style={styles.chart}>
-      <View aria-hidden style={StyleSheet.absoluteFill}>
+      <View aria-hidden style={styles.bars}>
         <Bars {...props} />
       </View>
       <View role={onSelect ? 'radiogroup' : 'group'} aria-label={label} style={styles.columns}>
@@ -137,6 +139,7 @@ export function ColumnChart(props: ColumnChartProps): ReactElement {
 const styles = StyleSheet.create({
   // The outer bars align with the card's content, so their half gaps extend into its padding.
   chart: { marginHorizontal: -barGap / 2, overflow: 'hidden' },
+  bars: { position: 'absolute', top: 0, right: 0, bottom: 0, left: barGap / 2 },
   columns: { flexDirection: 'row', height: valueTextHeight + maxBarHeight + axisTextHeight },
   column: { justifyContent: 'flex-end' },
   valueText: { left: -barGap / 2, paddingBottom: spacing.xs },

@@ -1,6 +1,9 @@
+/** @jest-environment ./test/support/timeZoneEnvironment.js */
 import { legsTemplate } from '@dev/scenarios/sampleTemplates';
+import { boundaryDays, setTimeZone, timeZones } from '@test/support/timeZones';
 
 import { createManualSession, type PastWorkout } from './createManualSession';
+import { getLocalDate } from '../plan/localDate';
 
 const workout: PastWorkout = {
   id: 'manual',
@@ -47,4 +50,14 @@ test('a morning workout precedes the afternoon workout of the same day', () => {
   const afternoon = createManualSession({ ...pastWorkout, slot: 'afternoon' }, nowMs);
 
   expect(morning.startedAt).toBeLessThan(afternoon.startedAt);
+});
+
+describe.each(timeZones)('in %s', (timeZone) => {
+  test.each(boundaryDays)('a workout on $name starts on that date', ({ date }) => {
+    setTimeZone(timeZone);
+
+    const session = createManualSession({ ...workout, localDate: date }, Date.UTC(2030, 0, 1));
+
+    expect(getLocalDate(session.startedAt)).toBe(date);
+  });
 });

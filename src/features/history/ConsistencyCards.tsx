@@ -3,7 +3,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Flame from 'lucide-react-native/icons/flame';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { addDaysToDate, getWeekStart, type LocalDate } from '@/domain/plan/localDate';
 import { useStreakWeekCount } from '@/queries/history';
@@ -13,7 +13,9 @@ import { Card } from '@/ui/Card';
 import { Row } from '@/ui/Flex';
 import { Icon } from '@/ui/Icon';
 import { Statistic } from '@/ui/Statistic';
-import { spacing, type ColorName } from '@/ui/tokens';
+import { maxFontScale, spacing, type ColorName } from '@/ui/tokens';
+
+const minCardWidth = 136;
 
 interface FigureCardProps extends PropsWithChildren {
   icon: LucideIcon;
@@ -21,8 +23,10 @@ interface FigureCardProps extends PropsWithChildren {
 }
 
 function FigureCard({ icon, color, children }: FigureCardProps): ReactElement {
+  // A common basis gives both cards one width, and a row of its own to each with enlarged text.
+  const flexBasis = minCardWidth * Math.min(useWindowDimensions().fontScale, maxFontScale);
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, { flexBasis }]}>
       {children}
       <View style={styles.icon}>
         <Icon icon={icon} color={color} />
@@ -50,7 +54,7 @@ export function ConsistencyCards({ today }: { today: LocalDate }): ReactElement 
           unit={
             workouts.length === 0
               ? t('progress.plannedUnit')
-              : t('progress.plannedTotal', { total: workouts.length })
+              : t('history.statistics.ofTotal', { total: workouts.length })
           }
         />
       </FigureCard>
@@ -67,6 +71,6 @@ export function ConsistencyCards({ today }: { today: LocalDate }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexDirection: 'row', gap: 0, paddingVertical: spacing.md },
-  icon: { marginTop: spacing.sm },
+  card: { flexGrow: 1, paddingVertical: spacing.md },
+  icon: { position: 'absolute', top: spacing.lg, right: spacing.lg },
 });

@@ -1,36 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatEffort } from '@/components/EffortPicker';
 import { PersonalRecordList } from '@/components/PersonalRecordList';
 import { SessionStatistics } from '@/components/SessionStatistics';
 import type { Session } from '@/domain/session/session';
 import { groupSegmentsByItem } from '@/domain/session/sessionResults';
-import { Card, ListCard } from '@/ui/Card';
-import { Column, Row } from '@/ui/Flex';
+import { ListCard } from '@/ui/Card';
+import { Row } from '@/ui/Flex';
 import { ScreenScrollView } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Tag } from '@/ui/Tag';
-import { Text } from '@/ui/Text';
 
+import { SessionFeedbackCard } from './SessionFeedbackCard';
 import { SessionItemComparison } from './SessionItemComparison';
 import { SessionProfileCard } from './SessionProfileCard';
 import { SessionTitle } from './SessionTitle';
 
-function LabeledText({ label, text }: { label: string; text: string }): ReactElement {
-  return (
-    <Column gap="xs">
-      <Text variant="label" color="textMuted">
-        {label}
-      </Text>
-      <Text>{text}</Text>
-    </Column>
-  );
-}
-
 export function SessionDetails({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();
-  const { type, status, perceivedEffort, note, segments } = session;
+  const { type, status, segments } = session;
   return (
     <ScreenScrollView>
       <SessionTitle session={session} />
@@ -45,17 +33,7 @@ export function SessionDetails({ session }: { session: Session }): ReactElement 
       <SessionStatistics session={session} />
       {segments.length > 0 && <SessionProfileCard segments={segments} />}
       <PersonalRecordList session={session} />
-      {(perceivedEffort !== null || note !== null) && (
-        <Card>
-          {perceivedEffort !== null && (
-            <LabeledText
-              label={t('workout.measures.effort')}
-              text={formatEffort(t, perceivedEffort)}
-            />
-          )}
-          {note !== null && <LabeledText label={t('history.form.note')} text={note} />}
-        </Card>
-      )}
+      <SessionFeedbackCard session={session} />
       {segments.length > 0 && (
         <>
           <SectionHeader title={t('history.detail.items')} />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { getLocalDate } from '@/domain/plan/localDate';
 import type { SessionHeader } from '@/domain/session/session';
@@ -8,18 +9,19 @@ import { Column } from '@/ui/Flex';
 import { Text } from '@/ui/Text';
 
 export function SessionTitle({ session }: { session: SessionHeader }): ReactElement {
+  const { t } = useTranslation();
   const { formatDate } = useDateFormatters();
   const { templateName, localDate, startedAt, isManualEntry } = session;
   // After travel, the start can fall on another date in the phone's current time zone.
   const hasStartTime = !isManualEntry && getLocalDate(startedAt) === localDate;
+  const dateText = t('history.detail.dateWithYear', {
+    date: formatDate(localDate, 'weekdayMonthDay'),
+    year: formatDate(localDate, 'year'),
+  });
   return (
     <Column gap="xs">
       <Text variant="label" color="textMuted">
-        {joinDetails(
-          formatDate(localDate, 'shortMonthDayYear'),
-          formatDate(localDate, 'weekday'),
-          hasStartTime ? formatDate(startedAt, 'time') : null,
-        )}
+        {joinDetails(dateText, hasStartTime ? formatDate(startedAt, 'time') : null)}
       </Text>
       <Text variant="largeHeading" role="heading">
         {templateName}

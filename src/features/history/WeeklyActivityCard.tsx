@@ -26,19 +26,20 @@ import { useWeekFormatter } from './useWeekFormatter';
 function WeekStatistics({ totals }: { totals: WeekTotals }): ReactElement {
   const { t } = useTranslation();
   const { distanceUnit } = useSettings();
+  const minutes = String(getActiveMinutes(totals));
+  const distance = convertFromKm(totals.distanceKm, distanceUnit).toFixed(1);
+  const figures = [
+    { label: t('history.chart.active'), value: minutes, unit: t('workout.minutesUnit') },
+    { label: t('history.chart.sessions'), value: String(totals.sessionCount) },
+    { label: t('workout.measures.distance'), value: distance, unit: distanceUnit },
+  ];
   return (
     <Row gap="sm" wraps>
-      <Statistic
-        label={t('history.chart.active')}
-        value={String(getActiveMinutes(totals))}
-        unit={t('workout.minutesUnit')}
-      />
-      <Statistic label={t('history.chart.sessions')} value={String(totals.sessionCount)} />
-      <Statistic
-        label={t('workout.measures.distance')}
-        value={convertFromKm(totals.distanceKm, distanceUnit).toFixed(1)}
-        unit={distanceUnit}
-      />
+      {figures.map((figure) => (
+        <Column key={figure.label} style={figure.unit ? styles.figureWithUnit : styles.figure}>
+          <Statistic {...figure} />
+        </Column>
+      ))}
     </Row>
   );
 }
@@ -123,6 +124,9 @@ export function WeeklyActivityCard({ today, type }: WeeklyActivityCardProps): Re
 const styles = StyleSheet.create({
   // The height of the loaded card, so that the list does not move when the chart appears.
   card: { minHeight: 272, gap: spacing.sm },
+  // Minimum widths keep the figures in position when another week is selected.
+  figure: { minWidth: '23%' },
+  figureWithUnit: { minWidth: '33%' },
   // The buttons' touch targets extend into the card's padding.
   header: { marginVertical: -spacing.md, marginRight: -spacing.md },
 });

@@ -7,8 +7,8 @@ export const history = {
     message: 'Finish a workout and it appears here, along with your weekly totals.',
   },
   noMatch: {
-    title: 'No sessions of this type yet',
-    message: 'Your other workouts are still here.',
+    title: 'No matching sessions',
+    message: 'You haven’t recorded this type of workout yet.',
     showAll: 'Show all sessions',
   },
   thisWeek: 'This week',
@@ -52,6 +52,8 @@ export const history = {
     completedDuration: '{{completed}} of {{total}}',
   },
   detail: {
+    dateWithYear: '{{date}}, {{year}}',
+    addFeedback: 'Add effort or a note',
     manualEntry: 'Added manually',
     items: 'Planned and actual',
     repeat: 'Do it again',

@@ -1,6 +1,5 @@
 export const progress = {
   weekPlan: 'This week’s plan',
-  plannedTotal: 'of {{total}} done',
   plannedUnit: 'planned',
   streak: 'Streak',
   weeksUnit_one: 'week',

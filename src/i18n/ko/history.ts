@@ -9,8 +9,8 @@ export const history: typeof english = {
     message: '운동을 마치면 주간 합계와 함께 여기에 모여요.',
   },
   noMatch: {
-    title: '이 종류의 기록은 아직 없어요',
-    message: '다른 운동 기록은 그대로 있어요.',
+    title: '해당하는 기록이 없어요',
+    message: '이 종류의 운동은 아직 기록하지 않았어요.',
     showAll: '전체 기록 보기',
   },
   thisWeek: '이번 주',
@@ -54,6 +54,8 @@ export const history: typeof english = {
     completedDuration: '{{total}} 중 {{completed}}',
   },
   detail: {
+    dateWithYear: '{{year}} {{date}}',
+    addFeedback: '강도와 메모 남기기',
     manualEntry: '직접 입력',
     items: '계획과 실제',
     repeat: '다시 하기',

@@ -2,7 +2,6 @@ import type { progress as english } from '../en/progress';
 
 export const progress: typeof english = {
   weekPlan: '이번 주 계획',
-  plannedTotal: '/ {{total}} 완료',
   plannedUnit: '개',
   streak: '연속 운동',
   weeksUnit_one: '주',
