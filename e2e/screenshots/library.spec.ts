@@ -1,11 +1,12 @@
 import { getLibraryWorkout } from '@/domain/library/libraryWorkouts';
+import { listProgramWorkouts } from '@/domain/program/program';
 import { programsById } from '@/domain/program/programsById';
 
 import { test } from '../support/screenshotTest';
 
 const { walkToRun, quietStrength, cyclingBase } = programsById;
 const toastTimeoutMs = 4000;
-const dayMs = 24 * 3600 * 1000;
+const hourMs = 3600 * 1000;
 
 test.beforeEach(async ({ t, openApp, pressButton }) => {
   await openApp();
@@ -76,6 +77,9 @@ test('program setup', async ({ page, t, language, pressButton, captureState }) =
 
   await pressButton(t('programs.setUp'));
   await captureState('program-setup');
+  await captureState('program-setup-preview', {
+    subject: page.getByText(t('programs.week', { weekNumber: 9 })),
+  });
 
   const selectedDay = page.getByRole('checkbox', { checked: true }).first();
   await selectedDay.click();
@@ -95,11 +99,32 @@ test('active program', async ({ page, t, language, pressButton, captureState }) 
   await page.clock.fastForward(toastTimeoutMs);
   await captureState('program-active');
 
-  await page.clock.fastForward(dayMs);
+  await pressButton(t('programs.startNext'));
+  await page.clock.fastForward(hourMs);
+  await pressButton(t('common.save'));
+  await page.getByRole('button', { name: t('programs.startEarly') }).waitFor();
+  await page.clock.fastForward(toastTimeoutMs);
+  await captureState('program-rest-day');
+
+  await page.clock.fastForward(72 * hourMs);
   await captureState('program-missed', {
     subject: page.getByRole('button', { name: t('programs.reschedule') }),
   });
 
   await pressButton(t('programs.leave.action'));
   await captureState('program-leave');
+});
+
+test('finished program', async ({ page, t, language, pressButton, captureState }) => {
+  await pressButton(cyclingBase.name[language]);
+  await pressButton(t('programs.setUp'));
+  await pressButton(t('programs.setup.confirm'));
+  for (const workoutIndex of listProgramWorkouts(cyclingBase).keys()) {
+    await pressButton(workoutIndex === 0 ? t('programs.startNext') : t('programs.startEarly'));
+    await page.clock.fastForward(hourMs);
+    await pressButton(t('common.save'));
+  }
+  await page.getByText(t('programs.finished.title')).waitFor();
+  await page.clock.fastForward(toastTimeoutMs);
+  await captureState('program-finished');
 });

@@ -1,10 +1,8 @@
-import Check from 'lucide-react-native/icons/check';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { HomeConstraints } from '@/domain/exercise/filterExercises';
-import { Chip } from '@/ui/Chip';
+import { ToggleChip } from '@/ui/ToggleChip';
 
 interface HomeConstraintChipsProps<Filter> {
   value: Filter;
@@ -23,13 +21,11 @@ export function HomeConstraintChips<Filter extends HomeConstraints>({
 }: HomeConstraintChipsProps<Filter>): ReactElement[] {
   const { t } = useTranslation();
   return chips.map(({ constraint, titleKey }) => (
-    <Chip
+    <ToggleChip
       key={constraint}
-      role="checkbox"
       title={t(titleKey)}
-      icon={value[constraint] ? Check : Plus}
-      isSelected={value[constraint]}
-      onPress={() => onChange({ ...value, [constraint]: !value[constraint] })}
+      value={value[constraint]}
+      onChange={(isSelected) => onChange({ ...value, [constraint]: isSelected })}
     />
   ));
 }

@@ -5,12 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { getPersonalSpeeds, type PersonalSpeeds } from '@/domain/library/personalSpeeds';
 import type { DistanceUnit } from '@/domain/units/distance';
-import {
-  formatSpeedValue,
-  parseSpeedKmh,
-  speedRanges,
-  speedUnitSymbols,
-} from '@/domain/units/speed';
+import { formatSpeedValue, parseSpeedKmh, speedUnitSymbols } from '@/domain/units/speed';
+import { formatSpeedRangeError } from '@/i18n/formatSpeedRangeError';
 import { useSavePersonalSpeeds } from '@/queries/programs';
 import { useSettings, useUpdateSettings } from '@/queries/settings';
 import { Button } from '@/ui/Button';
@@ -45,10 +41,7 @@ function validateSpeeds(form: SpeedsForm, t: TFunction): FormikErrors<SpeedsForm
   if (speeds !== null && speeds.easyRunSpeedKmh <= speeds.walkSpeedKmh) {
     return { easyRunSpeedKmh: t('library.speeds.orderError') };
   }
-  const message = t('library.speeds.rangeError', {
-    ...speedRanges[form.unit],
-    unit: speedUnitSymbols[form.unit],
-  });
+  const message = formatSpeedRangeError(form.unit, t);
   const invalidFields = speedFields.filter((field) => parseSpeedField(form, field) === null);
   return Object.fromEntries(invalidFields.map((field) => [field, message]));
 }

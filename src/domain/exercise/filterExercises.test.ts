@@ -1,5 +1,5 @@
-import { emptyExerciseFilter, filterExercises, type ExerciseFilter } from './filterExercises';
 import { exerciseIds } from './exercise';
+import { emptyExerciseFilter, filterExercises, type ExerciseFilter } from './filterExercises';
 
 function listMatchingIds(filter: Partial<ExerciseFilter>) {
   return filterExercises({ ...emptyExerciseFilter, ...filter }).map((exercise) => exercise.id);

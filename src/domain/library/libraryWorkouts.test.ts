@@ -93,6 +93,10 @@ describe('published protocols', () => {
 });
 
 describe('filters', () => {
+  test('a level matches only its workouts', () => {
+    expect(listMatchingIds({ type: 'cycling', level: 'advanced' })).toEqual(['threeClimbs']);
+  });
+
   test('excludesEquipment matches only bodyweight workouts', () => {
     expect(listMatchingIds({ excludesEquipment: true })).toEqual([
       'fullBodyBasics',

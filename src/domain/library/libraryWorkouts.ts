@@ -1,4 +1,4 @@
-import { levels, type LibraryWorkout } from './workoutContent';
+import { levels, type Level, type LibraryWorkout } from './workoutContent';
 import { getRequirements } from './workoutRequirements';
 import { cyclingWorkouts } from './workouts/cycling';
 import { runningWorkouts } from './workouts/running';
@@ -23,19 +23,23 @@ export function getLibraryWorkout(workoutId: string): LibraryWorkout {
 export interface WorkoutFilter extends HomeConstraints {
   /** Null matches every type. */
   type: TemplateType | null;
+  /** Null matches every level. */
+  level: Level | null;
 }
 
 export const emptyWorkoutFilter: WorkoutFilter = {
   type: null,
+  level: null,
   excludesEquipment: false,
   excludesJumping: false,
 };
 
 export function filterLibraryWorkouts(filter: WorkoutFilter): LibraryWorkout[] {
-  return libraryWorkouts.filter(({ content }) => {
+  return libraryWorkouts.filter(({ content, level }) => {
     const { equipment, involvesJumping } = getRequirements(content);
     return (
       (filter.type === null || content.type === filter.type) &&
+      (filter.level === null || level === filter.level) &&
       !(filter.excludesEquipment && equipment.length > 0) &&
       !(filter.excludesJumping && involvesJumping)
     );

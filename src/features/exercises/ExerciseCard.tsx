@@ -14,6 +14,7 @@ import { radii, spacing } from '@/ui/tokens';
 
 /** Half of the gap between two cards. */
 export const cardMargin = spacing.md / 2;
+const maxMuscleCount = 2;
 
 interface ExerciseCardProps {
   exercise: Exercise;
@@ -28,7 +29,7 @@ export const ExerciseCard = memo(function ExerciseCard({
   const navigation = useNavigation();
   const name = exercise.name[useLanguage()];
   const muscles = joinDetails(
-    ...exercise.muscles.map((muscle) => t(`exercises.muscles.${muscle}`)),
+    ...exercise.muscles.slice(0, maxMuscleCount).map((muscle) => t(`exercises.muscles.${muscle}`)),
   );
   return (
     <TouchableCard

@@ -3,7 +3,6 @@ import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-lis
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { ExerciseFilterChips } from '@/components/ExerciseFilterChips';
 import { NoMatchState } from '@/components/NoMatchState';
 import type { Exercise } from '@/domain/exercise/exercise';
 import {
@@ -12,9 +11,11 @@ import {
   type ExerciseFilter,
 } from '@/domain/exercise/filterExercises';
 import { Column } from '@/ui/Flex';
+import { ScreenScrollView } from '@/ui/Screen';
 import { maxContentWidth, screenMargin, spacing } from '@/ui/tokens';
 
 import { cardMargin, ExerciseCard } from './ExerciseCard';
+import { ExerciseFilterChips } from './ExerciseFilterChips';
 
 const minColumnWidth = 160;
 const viewabilityConfig = { itemVisiblePercentThreshold: 1, minimumViewTime: 0 };
@@ -51,22 +52,25 @@ export function ExerciseCatalog(): ReactElement {
       <Column style={styles.filters}>
         <ExerciseFilterChips value={filter} onChange={changeFilter} />
       </Column>
-      <FlashList
-        ref={listRef}
-        data={matchingExercises}
-        numColumns={columnCount}
-        keyExtractor={(exercise) => exercise.id}
-        renderItem={({ item, index }) => (
-          <ExerciseCard exercise={item} isPlaying={isFocused && visibleIndexes.includes(index)} />
-        )}
-        viewabilityConfig={viewabilityConfig}
-        onViewableItemsChanged={handleViewableItemsChanged}
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={
-          <NoMatchState area="exercises" onClearFilters={() => changeFilter(emptyExerciseFilter)} />
-        }
-        contentContainerStyle={styles.listContent}
-      />
+      {matchingExercises.length === 0 ? (
+        <ScreenScrollView>
+          <NoMatchState area="exercises" onClearFilters={() => setFilter(emptyExerciseFilter)} />
+        </ScreenScrollView>
+      ) : (
+        <FlashList
+          ref={listRef}
+          data={matchingExercises}
+          numColumns={columnCount}
+          keyExtractor={(exercise) => exercise.id}
+          renderItem={({ item, index }) => (
+            <ExerciseCard exercise={item} isPlaying={isFocused && visibleIndexes.includes(index)} />
+          )}
+          viewabilityConfig={viewabilityConfig}
+          onViewableItemsChanged={handleViewableItemsChanged}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.listContent}
+        />
+      )}
     </>
   );
 }

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useStartWorkout } from '@/activeWorkout/useStartWorkout';
+import { PersonalSpeedsRow } from '@/components/PersonalSpeedsRow';
 import { getLibraryWorkout } from '@/domain/library/libraryWorkouts';
 import { resolveWorkout, type WorkoutSettings } from '@/domain/library/workoutContent';
 import { getRequirements } from '@/domain/library/workoutRequirements';
@@ -19,7 +20,6 @@ import { SectionHeader } from '@/ui/SectionHeader';
 import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/toast';
 
-import { PersonalSpeedsRow } from './PersonalSpeedsRow';
 import { RequirementTags } from './RequirementTags';
 import { WorkoutStructure } from './structure/WorkoutStructure';
 import { useSpeedsPrompt } from './useSpeedsPrompt';

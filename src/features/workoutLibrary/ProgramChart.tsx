@@ -1,7 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { workoutsPerWeek, type Program } from '@/domain/program/program';
+import { isWorkoutDone, type ProgramProgress } from '@/domain/program/programProgress';
 import { getWorkSec } from '@/domain/program/programSummary';
 import { Column, Row } from '@/ui/Flex';
 import { Text } from '@/ui/Text';
@@ -12,21 +13,27 @@ import { tintsByType } from './HeroCard';
 interface ProgramChartProps {
   program: Program;
   height: number;
-  isWorkoutDimmed?: (workoutIndex: number) => boolean;
+  /** Highlights the next workout and dims the others that are not done. */
+  progress?: ProgramProgress;
 }
 
 /** One bar per workout, grouped by week. Its height is the training load. */
-export function ProgramChart({
-  program,
-  height,
-  isWorkoutDimmed,
-}: ProgramChartProps): ReactElement {
-  const backgroundColor = useColors()[tintsByType[program.type]];
+export function ProgramChart({ program, height, progress }: ProgramChartProps): ReactElement {
+  const colors = useColors();
   const workSecByWeek = useMemo(
     () => program.weeks.map((week) => week.workouts.map(getWorkSec)),
     [program],
   );
   const maxWorkSec = Math.max(...workSecByWeek.flat());
+
+  function getBarAppearance(workoutIndex: number): ViewStyle {
+    if (workoutIndex === progress?.nextEntry?.programWorkoutIndex) {
+      return { backgroundColor: colors.text };
+    }
+    const isDimmed = progress !== undefined && !isWorkoutDone(progress, workoutIndex);
+    return { backgroundColor: colors[tintsByType[program.type]], opacity: isDimmed ? 0.3 : 1 };
+  }
+
   return (
     <Row aria-hidden gap="sm">
       {workSecByWeek.map((week, weekIndex) => (
@@ -37,8 +44,8 @@ export function ProgramChart({
                 key={dayIndex}
                 style={[
                   styles.bar,
-                  { height: Math.round((height * workSec) / maxWorkSec), backgroundColor },
-                  isWorkoutDimmed?.(weekIndex * workoutsPerWeek + dayIndex) && styles.dimmedBar,
+                  { height: Math.round((height * workSec) / maxWorkSec) },
+                  getBarAppearance(weekIndex * workoutsPerWeek + dayIndex),
                 ]}
               />
             ))}
@@ -55,5 +62,4 @@ export function ProgramChart({
 const styles = StyleSheet.create({
   week: { gap: 2 },
   bar: { flex: 1, borderRadius: 3 },
-  dimmedBar: { opacity: 0.3 },
 });

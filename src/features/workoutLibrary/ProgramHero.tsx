@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listProgramWorkouts, workoutsPerWeek, type Program } from '@/domain/program/program';
-import { isWorkoutDone, type ProgramProgress } from '@/domain/program/programProgress';
+import type { ProgramProgress } from '@/domain/program/programProgress';
 import { getWorkoutMinutesRange } from '@/domain/program/programSummary';
 import { joinDetails } from '@/i18n/joinDetails';
 import { useLanguage } from '@/i18n/useLanguage';
@@ -36,11 +36,7 @@ export function ProgramHero({ program, progress }: ProgramHeroProps): ReactEleme
         </Text>
         <Text>{program.goal[language]}</Text>
       </Column>
-      <ProgramChart
-        program={program}
-        height={80}
-        isWorkoutDimmed={progress && ((workoutIndex) => !isWorkoutDone(progress, workoutIndex))}
-      />
+      <ProgramChart program={program} height={80} progress={progress} />
       <Row gap="md" wraps>
         <Statistic size="figure" value={String(program.weeks.length)} label={t('programs.weeks')} />
         <Statistic

@@ -2,6 +2,7 @@ import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PersonalSpeedsRow } from '@/components/PersonalSpeedsRow';
 import type { WorkoutSettings } from '@/domain/library/workoutContent';
 import { listProgramWorkouts } from '@/domain/program/program';
 import { programsById } from '@/domain/program/programsById';
@@ -18,7 +19,6 @@ import { Screen, ScreenFooter, ScreenScrollView } from '@/ui/Screen';
 import { showToast } from '@/ui/toast';
 import { UnsavedChangesGuard } from '@/ui/UnsavedChangesGuard';
 
-import { PersonalSpeedsRow } from './PersonalSpeedsRow';
 import { ScheduleFields } from './ScheduleFields';
 import { SchedulePreview } from './SchedulePreview';
 import { useSpeedsPrompt } from './useSpeedsPrompt';

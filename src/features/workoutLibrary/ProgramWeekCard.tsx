@@ -2,24 +2,27 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { ExerciseThumbnail } from '@/components/ExerciseDemo';
 import { useTemplateSummary } from '@/components/useTemplateSummary';
 import { WorkoutProfile } from '@/components/WorkoutProfile';
 import { groupBy } from '@/domain/groupBy';
 import type { BundledWorkout } from '@/domain/library/workoutContent';
 import { workoutsPerWeek, type ProgramWeek } from '@/domain/program/program';
 import { isWorkoutDone, type ProgramProgress } from '@/domain/program/programProgress';
+import { listExerciseIds } from '@/domain/template/template';
 import { joinDetails } from '@/i18n/joinDetails';
 import { useLanguage } from '@/i18n/useLanguage';
 import { ListCard } from '@/ui/Card';
 import { Row } from '@/ui/Flex';
 import { Icon } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
+import { spacing } from '@/ui/tokens';
 
 import { useWorkoutDefinition } from './useWorkoutDefinition';
 
-const profileWidth = 88;
+const thumbnailSize = 42;
 
 interface WorkoutRowProps {
   workout: BundledWorkout;
@@ -31,6 +34,7 @@ function WorkoutRow({ workout, occurrenceCount, onPress }: WorkoutRowProps): Rea
   const { t } = useTranslation();
   const definition = useWorkoutDefinition(workout);
   const { segments, durationText } = useTemplateSummary(definition);
+  const exerciseIds = listExerciseIds(definition);
   return (
     <ListRow
       title={definition.name}
@@ -40,9 +44,17 @@ function WorkoutRow({ workout, occurrenceCount, onPress }: WorkoutRowProps): Rea
         occurrenceCount > 1 ? t('programs.timesPerWeek', { count: occurrenceCount }) : null,
       )}
       leading={
-        <View style={{ width: profileWidth }}>
-          <WorkoutProfile segments={segments} height={32} maxBarCount={24} />
-        </View>
+        exerciseIds.length > 0 ? (
+          <Row gap="xs">
+            {exerciseIds.slice(0, 2).map((exerciseId) => (
+              <ExerciseThumbnail key={exerciseId} exerciseId={exerciseId} size={thumbnailSize} />
+            ))}
+          </Row>
+        ) : (
+          <View style={styles.profile}>
+            <WorkoutProfile segments={segments} height={32} maxBarCount={24} />
+          </View>
+        )
       }
       onPress={() => onPress(workout)}
     />
@@ -96,20 +108,27 @@ export const ProgramWeekCard = memo(function ProgramWeekCard({
   const language = useLanguage();
   const occurrencesByWorkout = groupBy(week.workouts, (workout) => workout);
   return (
-    <ListCard>
-      <ListRow
-        title={t('programs.week', { weekNumber: weekIndex + 1 })}
-        subtitle={week.summary[language]}
-        trailing={progress && <WeekTicks progress={progress} weekIndex={weekIndex} />}
-      />
-      {[...occurrencesByWorkout].map(([workout, occurrences]) => (
-        <WorkoutRow
-          key={workout.name.en}
-          workout={workout}
-          occurrenceCount={occurrences.length}
-          onPress={onWorkoutPress}
+    <View style={styles.week}>
+      <ListCard>
+        <ListRow
+          title={t('programs.week', { weekNumber: weekIndex + 1 })}
+          subtitle={week.summary[language]}
+          trailing={progress && <WeekTicks progress={progress} weekIndex={weekIndex} />}
         />
-      ))}
-    </ListCard>
+        {[...occurrencesByWorkout].map(([workout, occurrences]) => (
+          <WorkoutRow
+            key={workout.name.en}
+            workout={workout}
+            occurrenceCount={occurrences.length}
+            onPress={onWorkoutPress}
+          />
+        ))}
+      </ListCard>
+    </View>
   );
+});
+
+const styles = StyleSheet.create({
+  week: { paddingTop: spacing.md },
+  profile: { width: 2 * thumbnailSize + spacing.xs },
 });

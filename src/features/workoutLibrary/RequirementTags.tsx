@@ -20,7 +20,7 @@ interface RequirementTagsProps {
 
 export function RequirementTags({ level, requirements }: RequirementTagsProps): ReactElement {
   const { t } = useTranslation();
-  const { equipment, involvesJumping } = requirements;
+  const { exerciseIds, equipment, involvesJumping } = requirements;
   return (
     <Row gap="sm" wraps>
       {level && <Tag title={t(`library.levels.${level}`)} dotColor={colorsByLevel[level]} />}
@@ -28,7 +28,7 @@ export function RequirementTags({ level, requirements }: RequirementTagsProps): 
       {equipment.map((item) => (
         <Tag key={item} title={t(`workout.equipment.${item}`)} />
       ))}
-      {!involvesJumping && <Tag title={t('workout.noJumping')} />}
+      {exerciseIds.length > 0 && !involvesJumping && <Tag title={t('workout.noJumping')} />}
     </Row>
   );
 }

@@ -3,11 +3,8 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { HomeConstraintChips } from '@/components/HomeConstraintChips';
 import { NoMatchState } from '@/components/NoMatchState';
-import { TemplateTypeFilter } from '@/components/TemplateTypeFilter';
 import { emptyWorkoutFilter, filterLibraryWorkouts } from '@/domain/library/libraryWorkouts';
-import { ChipRow } from '@/ui/Chip';
 import { Column } from '@/ui/Flex';
 import { NavigationBar } from '@/ui/NavigationBar';
 import { Screen, useScreenPadding } from '@/ui/Screen';
@@ -16,6 +13,7 @@ import { spacing } from '@/ui/tokens';
 
 import { LibraryWorkoutCard } from './LibraryWorkoutCard';
 import { ProgramCarousel } from './ProgramCarousel';
+import { WorkoutFilterChips } from './WorkoutFilterChips';
 
 export function WorkoutLibraryScreen(): ReactElement {
   const { t } = useTranslation();
@@ -39,15 +37,7 @@ export function WorkoutLibraryScreen(): ReactElement {
               title={t('library.workouts')}
               detail={t('library.workoutCount', { count: workouts.length })}
             />
-            <Column>
-              <TemplateTypeFilter
-                value={filter.type}
-                onChange={(type) => setFilter({ ...filter, type })}
-              />
-              <ChipRow>
-                <HomeConstraintChips value={filter} onChange={setFilter} />
-              </ChipRow>
-            </Column>
+            <WorkoutFilterChips value={filter} onChange={setFilter} />
           </Column>
         }
         ListEmptyComponent={

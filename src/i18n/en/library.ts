@@ -25,7 +25,6 @@ export const library = {
     easyRunSpeedKmh: 'Easy running speed',
     explanation:
       'An easy run is slow enough to talk in full sentences. You can change these any time in Settings, and a program you’re following changes with them.',
-    rangeError: 'Enter a speed from {{min}} to {{max}} {{unit}}.',
     orderError: 'Your running speed must be faster than your walking speed.',
   },
 };

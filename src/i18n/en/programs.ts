@@ -15,6 +15,7 @@ export const programs = {
   },
   doneCount: '{{doneCount}} of {{workoutCount}} done',
   startNext: 'Start next workout',
+  startEarly: 'Start next workout early',
   finished: { title: 'Program finished', message: 'Its workouts are still in your templates.' },
   setUp: 'Set up this program',
   setUpAgain: 'Do it again',

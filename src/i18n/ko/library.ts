@@ -30,7 +30,6 @@ export const library: typeof english = {
     easyRunSpeedKmh: '편하게 달리는 속도',
     explanation:
       '달리면서 대화할 수 있으면 편한 속도예요. 설정에서 언제든 바꿀 수 있고, 진행 중인 프로그램에도 함께 반영돼요.',
-    rangeError: '{{min}}~{{max}} {{unit}} 사이로 입력해 주세요.',
     orderError: '달리는 속도는 걷는 속도보다 빨라야 해요.',
   },
 };

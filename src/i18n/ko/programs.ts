@@ -17,6 +17,7 @@ export const programs: typeof english = {
   },
   doneCount: '{{workoutCount}}회 중 {{doneCount}}회 완료',
   startNext: '다음 운동 시작',
+  startEarly: '다음 운동 미리 하기',
   finished: { title: '프로그램을 마쳤어요', message: '운동은 템플릿에 그대로 남아 있어요.' },
   setUp: '일정 정하기',
   setUpAgain: '다시 도전하기',

@@ -29,9 +29,9 @@ function createWeek(summary: LocalizedText, load: WeeklyLoad): ProgramWeek {
       {
         name: { en: 'Lunge and core', ko: '런지와 코어' },
         content: createStrengthContent(straightSets, [
-          { exerciseId: 'gluteBridge', repCount },
           { exerciseId: 'lunge', repCount },
           { exerciseId: 'pushUpWithRotation', repCount: pushUpCount - 2 },
+          { exerciseId: 'gluteBridge', repCount },
           { exerciseId: 'wallSit', durationSec: holdSec },
           { exerciseId: 'sidePlank', durationSec: holdSec + 10 },
         ]),
@@ -39,11 +39,11 @@ function createWeek(summary: LocalizedText, load: WeeklyLoad): ProgramWeek {
       {
         name: { en: 'Full-body circuit', ko: '전신 서킷' },
         content: createStrengthContent({ isCircuit: true, setCount, restSec: 40 }, [
+          { exerciseId: 'gluteBridge', repCount },
+          { exerciseId: 'crunch', repCount },
           { exerciseId: 'squat', repCount },
           { exerciseId: 'pushUp', repCount: pushUpCount },
           { exerciseId: 'lunge', repCount },
-          { exerciseId: 'crunch', repCount },
-          { exerciseId: 'gluteBridge', repCount },
           { exerciseId: 'plank', durationSec: holdSec },
         ]),
       },

@@ -9,7 +9,12 @@ import { useSettings } from '@/queries/settings';
 import { Icon } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
 
-export function PersonalSpeedsRow(): ReactElement {
+interface PersonalSpeedsRowProps {
+  /** Omits the icon and the bold title, to match the rows of Settings. */
+  isPlain?: boolean;
+}
+
+export function PersonalSpeedsRow({ isPlain = false }: PersonalSpeedsRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatSpeed } = useUnitFormatters();
   const { walkSpeedKmh, easyRunSpeedKmh } = getPersonalSpeeds(useSettings());
@@ -22,7 +27,8 @@ export function PersonalSpeedsRow(): ReactElement {
           walkSpeed: formatSpeed(walkSpeedKmh),
           easyRunSpeed: formatSpeed(easyRunSpeedKmh),
         })}
-        leading={<Icon icon={Gauge} size={22} color="textMuted" />}
+        titleVariant={isPlain ? 'body' : 'rowTitle'}
+        leading={!isPlain && <Icon icon={Gauge} size={22} color="textMuted" />}
         onPress={() => setIsEditing(true)}
       />
       {isEditing && <PersonalSpeedsSheet onClose={() => setIsEditing(false)} />}

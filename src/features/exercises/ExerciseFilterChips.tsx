@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HomeConstraintChips } from '@/components/HomeConstraintChips';
 import { bodyAreas } from '@/domain/exercise/exercise';
 import { filterExercises, type ExerciseFilter } from '@/domain/exercise/filterExercises';
 import { Chip, ChipRow } from '@/ui/Chip';
 import { Column } from '@/ui/Flex';
-
-import { HomeConstraintChips } from './HomeConstraintChips';
 
 interface ExerciseFilterChipsProps {
   value: ExerciseFilter;

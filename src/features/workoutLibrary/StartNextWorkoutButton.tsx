@@ -1,0 +1,36 @@
+import Play from 'lucide-react-native/icons/play';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStartWorkout } from '@/activeWorkout/useStartWorkout';
+import type { PlanEntry } from '@/domain/plan/planEntry';
+import { useTemplate } from '@/queries/templates';
+import { useToday } from '@/services/useToday';
+import { Button } from '@/ui/Button';
+
+export function StartNextWorkoutButton({ entry }: { entry: PlanEntry }): ReactElement {
+  const { t } = useTranslation();
+  const isEarly = entry.date > useToday();
+  const { data: template } = useTemplate(entry.templateId);
+  const startWorkout = useStartWorkout();
+
+  function handlePress(): void {
+    if (!template) return;
+    startWorkout({
+      definition: template.definition,
+      templateId: template.id,
+      planEntryId: entry.id,
+    });
+  }
+
+  return (
+    <Button
+      title={isEarly ? t('programs.startEarly') : t('programs.startNext')}
+      variant={isEarly ? 'secondary' : 'primary'}
+      icon={Play}
+      isIconFilled
+      isDisabled={!template}
+      onPress={handlePress}
+    />
+  );
+}
