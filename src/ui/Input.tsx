@@ -1,4 +1,4 @@
-import { use, type ReactElement, type Ref } from 'react';
+import { use, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
@@ -14,9 +14,17 @@ export interface InputProps extends TextInputProps {
 }
 
 /** The unframed text input on which all fields are built. */
-export function Input({ label, errorMessage, style, ...inputProps }: InputProps): ReactElement {
+export function Input({
+  label,
+  errorMessage,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: InputProps): ReactElement {
   const colors = useColors();
   const { t } = useTranslation();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <TextInput
       aria-label={label}
@@ -27,7 +35,17 @@ export function Input({ label, errorMessage, style, ...inputProps }: InputProps)
       keyboardAppearance={use(ColorSchemeContext)}
       maxFontSizeMultiplier={maxFontScale}
       placeholderTextColor={colors.textMuted}
-      selectTextOnFocus
+      // Android also selects everything when a focused input with this prop is laid out. An input
+      // that resizes with its text would lose its first typed digit to the second.
+      selectTextOnFocus={!isFocused && inputProps.value !== ''}
+      onFocus={(event) => {
+        setIsFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setIsFocused(false);
+        onBlur?.(event);
+      }}
       cursorColor={colors.accent}
       style={[
         styles.input,
