@@ -12,6 +12,7 @@ test('import of a run', async ({ page, t, pressButton, captureState }) => {
   await captureState('zwo-reference-speed');
 
   await speedInput.fill('30');
+  await speedInput.blur();
   await captureState('zwo-invalid-speed');
 
   await speedInput.fill('12');

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { convertToKm, type DistanceUnit } from '@/domain/units/distance';
 import { formatSpeedValue, speedUnitSymbols } from '@/domain/units/speed';
@@ -7,7 +8,7 @@ import { Card } from '@/ui/Card';
 import { Row } from '@/ui/Flex';
 import { Text, type TextProps } from '@/ui/Text';
 import { createThemedStyles } from '@/ui/theme';
-import { minTouchSize, radii, spacing } from '@/ui/tokens';
+import { getFigureStyle, minTouchSize, radii, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 
 import { describeFinishTimes, formatFinishTime, raceDistancesKm } from './finishTimes';
@@ -21,15 +22,17 @@ const commonSpeeds: Record<DistanceUnit, number[]> = {
 
 /** Relative widths of the speed, pace, 5 km and 10 km columns. */
 const columnWeights = [3, 4, 5, 5];
+/** Below this, two adjacent times with hours would touch at the regular size. */
+const minRegularWindowWidth = 360;
 
-function Cells({ texts, ...textProps }: TextProps & { texts: string[] }): ReactElement[] {
+function Cells({ texts, style, ...textProps }: TextProps & { texts: string[] }): ReactElement[] {
   return texts.map((text, columnIndex) => (
     <Text
       key={columnIndex}
       align={columnIndex === 0 ? 'left' : 'right'}
       numberOfLines={1}
       adjustsFontSizeToFit
-      style={{ flex: columnWeights[columnIndex] }}
+      style={[{ flex: columnWeights[columnIndex] }, style]}
       {...textProps}
     >
       {text}
@@ -52,6 +55,7 @@ const SpeedRow = memo(function SpeedRow({
 }: SpeedRowProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isCompact = useWindowDimensions().width < minRegularWindowWidth;
   const speedText = formatFieldValue(speedKmh, 'speed', unit);
   const paceText = formatFieldValue(speedKmh, 'pace', unit);
   const finishTimes = raceDistancesKm.map((distanceKm) => formatFinishTime(distanceKm, speedKmh));
@@ -69,6 +73,7 @@ const SpeedRow = memo(function SpeedRow({
         variant="smallFigure"
         color={isSelected ? 'accentText' : 'text'}
         maxFontSizeMultiplier={1.3}
+        style={isCompact && styles.compactFigure}
       />
     </Touchable>
   );
@@ -120,5 +125,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.md,
     borderRadius: radii.field,
   },
+  compactFigure: getFigureStyle(19),
   selectedRow: { backgroundColor: colors.surfaceRaised },
 }));

@@ -17,7 +17,7 @@ export function SpeechRateRow({ value, onChange }: SpeechRateRowProps): ReactEle
   return (
     <ControlRow title={title}>
       <Stepper label={title} value={value} range={speechRateRange} step={0.1} onChange={onChange}>
-        <Text variant="figure" aria-live="polite">{`${value.toFixed(1)}×`}</Text>
+        <Text variant="smallFigure" aria-live="polite">{`${value.toFixed(1)}×`}</Text>
       </Stepper>
     </ControlRow>
   );

@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DistanceUnitToggle } from '@/components/DistanceUnitToggle';
+import { PersonalSpeedsRow } from '@/components/PersonalSpeedsRow';
 import { weightUnits } from '@/domain/units/weight';
 import { useSettings, useUpdateSettings } from '@/queries/settings';
 import { ListCard } from '@/ui/Card';
 import { ControlRow } from '@/ui/ControlRow';
 import { GroupLabel } from '@/ui/SectionHeader';
 import { SegmentedControl } from '@/ui/SegmentedControl';
-
-import { PersonalSpeedsRow } from './PersonalSpeedsRow';
 
 export function UnitsSection(): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +33,7 @@ export function UnitsSection(): ReactElement {
             onChange={(weightUnit) => updateSettings({ weightUnit })}
           />
         </ControlRow>
-        <PersonalSpeedsRow />
+        <PersonalSpeedsRow isPlain />
       </ListCard>
     </>
   );

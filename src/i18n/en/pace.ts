@@ -1,7 +1,7 @@
 export const pace = {
   paceUnit: 'min/{{unit}}',
-  hint: 'Enter either one. For a 5:30 pace, type 530.',
-  invalidPace: 'Enter a pace from {{min}} to {{max}}. For 5:30, type 530.',
+  hint: 'For a 5:30 pace, just type 530.',
+  invalidPace: 'Enter a pace from {{min}} to {{max}}, like 5:30.',
   finishTime: '{{distanceKm}} km in {{time}}',
   table: 'Common speeds',
 };

@@ -11,7 +11,7 @@ export const settings = {
     sampleFailed: 'The sample couldn’t be played.',
     languageNames: { en: 'English', ko: 'Korean' },
     missing: 'No {{language}} voice available',
-    missingNote: 'Workouts use vibration instead. See how to install one.',
+    missingNote: 'Workouts use vibration until you install one.',
     install: 'Install a voice',
     installNote: 'The coach uses your phone’s own voices, which work offline once downloaded.',
     installSteps: {
@@ -41,7 +41,6 @@ export const settings = {
   units: {
     group: 'Units and speeds',
     weightUnit: 'Weight unit',
-    speedsUnset: 'Walking and easy running',
   },
   display: {
     group: 'Display',

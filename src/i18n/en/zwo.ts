@@ -2,16 +2,17 @@ export const zwo = {
   referenceSpeed: {
     title: 'Set your speed',
     field: 'Reference speed',
-    explanation: 'This run sets every speed from your own. Enter {{reference}}.',
+    explanation: 'This run is scaled to your fitness. Enter {{reference}}.',
     references: {
       unspecified: 'a hard speed that you could hold for about an hour',
-      mile: 'your speed in a 1-mile (1.6 km) race',
-      fiveKm: 'your speed in a 5 km race',
-      tenKm: 'your speed in a 10 km race',
+      mile: 'your speed in a 1-mile (1.6\u00A0km) race',
+      fiveKm: 'your speed in a 5\u00A0km race',
+      tenKm: 'your speed in a 10\u00A0km race',
       halfMarathon: 'your speed in a half marathon',
       marathon: 'your speed in a marathon',
     },
-    lengthUnitQuestion: 'The file doesn’t say how its steps are measured. Choose what fits:',
+    lengthUnitQuestion:
+      'The file doesn’t give its steps a unit. Choose the one that makes the total look right.',
     lengthUnit: 'Step unit',
     lengthUnits: { seconds: 'Seconds', metres: 'Metres' },
     distanceNote: 'Steps are distances. Each becomes the time that it takes at its speed.',

@@ -13,7 +13,7 @@ export const settings: typeof english = {
     sampleFailed: '음성을 재생하지 못했어요.',
     languageNames: { en: '영어', ko: '한국어' },
     missing: '{{language}} 음성을 쓸 수 없어요',
-    missingNote: '지금은 진동으로 안내해요. 설치 방법을 확인해 보세요.',
+    missingNote: '음성을 설치할 때까지 진동으로 안내해요.',
     install: '음성 설치 방법',
     installNote: '휴대폰에 설치된 음성을 사용해요. 한 번 내려받으면 인터넷 없이도 쓸 수 있어요.',
     installSteps: {
@@ -43,7 +43,6 @@ export const settings: typeof english = {
   units: {
     group: '단위와 속도',
     weightUnit: '무게 단위',
-    speedsUnset: '걷는 속도와 편하게 달리는 속도',
   },
   display: {
     group: '화면',

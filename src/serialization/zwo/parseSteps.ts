@@ -9,7 +9,7 @@ import {
   throwMissingAttribute,
   type StepElement,
 } from './stepAttributes';
-import { ZwoError } from './zwoError';
+import { getExcerpt, ZwoError } from './zwoError';
 import { races, type ZwoPhase, type ZwoStep } from './zwoWorkout';
 
 /** On-screen messages and camera changes, which take no time. */
@@ -65,6 +65,10 @@ function readIntervalPhase(element: StepElement, prefix: 'On' | 'Off'): ZwoPhase
   };
 }
 
+function throwUnknownStep({ tagName }: XmlElement, stepNumber: number): never {
+  throw new ZwoError({ code: 'unknownStep', stepNumber, tagName: getExcerpt(tagName) });
+}
+
 function readPhases(element: StepElement): ZwoPhase[] {
   switch (element.name) {
     case 'steadystate':
@@ -83,10 +87,8 @@ function readPhases(element: StepElement): ZwoPhase[] {
     }
     case 'maxeffort':
       return [readSteadyPhase(element, assumedPowers.maxEffort)];
-    default: {
-      const { stepNumber, tagName } = element;
-      throw new ZwoError({ code: 'unknownStep', stepNumber, tagName });
-    }
+    default:
+      return throwUnknownStep(element, element.stepNumber);
   }
 }
 
@@ -98,9 +100,7 @@ function parseStep(element: StepElement): ZwoStep {
   const { name, stepNumber } = element;
   const phases = readPhases(element).filter((phase) => phase.length > 0);
   const nestedStep = element.children.find(isStep);
-  if (nestedStep !== undefined) {
-    throw new ZwoError({ code: 'unknownStep', stepNumber, tagName: nestedStep.tagName });
-  }
+  if (nestedStep !== undefined) throwUnknownStep(nestedStep, stepNumber);
   return {
     stepNumber,
     kind: name === 'warmup' || name === 'cooldown' ? name : 'main',

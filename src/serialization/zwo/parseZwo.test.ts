@@ -99,6 +99,12 @@ describe('problems', () => {
     expect(problem).toEqual({ code: 'unknownStep', stepNumber: 2, tagName: 'HillClimb' });
   });
 
+  test('quotes only the start of a long value', () => {
+    const { problem } = parseParts(createSteadyXml('x'.repeat(5000), 1));
+
+    expect(problem).toMatchObject({ value: `${'x'.repeat(30)}…` });
+  });
+
   test('rejects a step inside another step', () => {
     const { problem } = parseParts(`<FreeRide Duration="60">${steadyXml}</FreeRide>`);
 

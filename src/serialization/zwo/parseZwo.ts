@@ -2,7 +2,7 @@ import { fitTemplateName } from '@/domain/template/templateName';
 
 import { parseSteps } from './parseSteps';
 import { parseXml, type XmlElement } from './parseXml';
-import { catchZwoError, ZwoError, type ZwoResult } from './zwoError';
+import { catchZwoError, getExcerpt, ZwoError, type ZwoResult } from './zwoError';
 import type { LengthUnit, ZwoWorkout } from './zwoWorkout';
 
 export const maxZwoMegabyteCount = 1;
@@ -35,7 +35,7 @@ function readSport(root: XmlElement): ZwoWorkout['sport'] {
   const value = getChildText(root, 'sporttype');
   if (['', 'bike', 'ride', 'cycling'].includes(value.toLowerCase())) return 'cycling';
   if (['run', 'running'].includes(value.toLowerCase())) return 'running';
-  throw new ZwoError({ code: 'unsupportedSport', value });
+  throw new ZwoError({ code: 'unsupportedSport', value: getExcerpt(value) });
 }
 
 function readLengthUnit(root: XmlElement): LengthUnit | null {
@@ -43,7 +43,7 @@ function readLengthUnit(root: XmlElement): LengthUnit | null {
   if (value === '') return null;
   if (value.toLowerCase() === 'time') return 'seconds';
   if (value.toLowerCase() === 'distance') return 'metres';
-  throw new ZwoError({ code: 'unsupportedDurationType', value });
+  throw new ZwoError({ code: 'unsupportedDurationType', value: getExcerpt(value) });
 }
 
 function readName(root: XmlElement, fileName: string): string {

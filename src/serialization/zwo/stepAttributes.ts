@@ -1,5 +1,5 @@
 import type { XmlElement } from './parseXml';
-import { ZwoError } from './zwoError';
+import { getExcerpt, ZwoError } from './zwoError';
 
 export interface StepElement extends XmlElement {
   stepNumber: number;
@@ -9,7 +9,6 @@ type Validator = (value: number, text: string) => boolean;
 
 /** A larger value is watts or a percentage, not a fraction. */
 const maxPower = 10;
-const maxQuotedValueLength = 20;
 /** In `5,400` the comma can be a decimal or a thousands separator. */
 const ambiguousCommaPattern = /,\d{3}$/;
 
@@ -23,8 +22,7 @@ export function readNumber(
   if (text === '') return null;
   const value = Number(text.replace(',', '.'));
   if (Number.isFinite(value) && isValid(value, text)) return value;
-  const quotedValue = text.slice(0, maxQuotedValueLength);
-  throw new ZwoError({ code: 'invalidAttribute', stepNumber, attribute, value: quotedValue });
+  throw new ZwoError({ code: 'invalidAttribute', stepNumber, attribute, value: getExcerpt(text) });
 }
 
 export function throwMissingAttribute({ stepNumber }: StepElement, attribute: string): never {

@@ -15,6 +15,13 @@ export type ZwoProblem =
   | { code: 'workoutTooLong' }
   | { code: 'tooManyStages'; stageCount: number };
 
+const maxExcerptLength = 30;
+
+/** Limits file content that an error message quotes. */
+export function getExcerpt(text: string): string {
+  return text.length > maxExcerptLength ? `${text.slice(0, maxExcerptLength)}…` : text;
+}
+
 export class ZwoError extends Error {
   readonly problem: ZwoProblem;
 
