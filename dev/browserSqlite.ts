@@ -10,7 +10,10 @@ const storageKey = 'database';
 
 async function openSqlJsDatabase(fileBytes?: Uint8Array): Promise<SqlJsDatabase> {
   const { Database } = await initSqlJs({ locateFile: () => wasmUrl });
-  return new Database(fileBytes);
+  const database = new Database(fileBytes);
+  // The launch benchmark excludes the wait for this, because a phone opens its file in place.
+  performance.mark('databaseLoaded');
+  return database;
 }
 
 /** `prepareConnection` runs once, and can seed the database or wrap the connection. */

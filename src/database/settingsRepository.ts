@@ -1,5 +1,5 @@
 import type { StoredSetting } from '@/domain/backup/backup';
-import type { Settings } from '@/domain/settings/settings';
+import { settingsSchema, type Settings } from '@/domain/settings/settings';
 
 import type { SqlExecutor } from './database';
 import { selectRows, upsertRows, type Table } from './table';
@@ -36,13 +36,14 @@ export async function getStoredSettings(executor: SqlExecutor): Promise<Partial<
   return Object.fromEntries(settings.map(({ id, value }) => [id, value]));
 }
 
-export function updateSettings(
+/** Validates `changes`, because one invalid value would make every later backup unrestorable. */
+export async function updateSettings(
   { transaction, nowMs }: WriteContext,
   changes: Partial<Settings>,
 ): Promise<void> {
-  const ids = Object.keys(changes) as (keyof Settings)[];
-  return upsertStoredSettings(
-    transaction,
-    ids.map((id) => ({ id, value: changes[id], updatedAt: nowMs })),
-  );
+  const settings = Object.entries(changes).map(([key, value]) => {
+    const id = settingsSchema.keyof().parse(key);
+    return { id, value: settingsSchema.shape[id].parse(value), updatedAt: nowMs };
+  });
+  await upsertStoredSettings(transaction, settings);
 }

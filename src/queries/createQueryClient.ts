@@ -8,8 +8,8 @@ export function createQueryClient(onWriteError: () => void): QueryClient {
   const sharedOptions = { networkMode: 'always', throwOnError: isStorageError } as const;
   return new QueryClient({
     mutationCache: new MutationCache({
-      onError: (error, _variables, _result, mutation) => {
-        if (mutation.meta?.showsOwnError !== true && !isStorageError(error)) onWriteError();
+      onError: (_error, _variables, _result, mutation) => {
+        if (mutation.meta?.showsOwnError !== true) onWriteError();
       },
     }),
     defaultOptions: {

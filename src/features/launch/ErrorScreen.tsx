@@ -9,11 +9,11 @@ import { useTranslation } from 'react-i18next';
 import { isStorageError } from '@/domain/storageError';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
+import { ErrorDetails } from '@/ui/ErrorDetails';
 import { IconTile } from '@/ui/IconTile';
 import { Screen, ScreenScrollView } from '@/ui/Screen';
 import { ThemeProvider } from '@/ui/ThemeProvider';
 
-import { ErrorDetails } from './ErrorDetails';
 import { ExportDatabaseButton } from './ExportDatabaseButton';
 
 const iconPropsByReason = {
@@ -41,7 +41,7 @@ export function ErrorScreen({ error, resetErrorBoundary }: FallbackProps): React
             {!isExportPrimary && <Button {...retryProps} />}
             <ExportDatabaseButton variant={isExportPrimary ? 'primary' : 'secondary'} />
             {isExportPrimary && <Button {...retryProps} variant="secondary" />}
-            <ErrorDetails error={error} />
+            <ErrorDetails text={String(error)} />
           </EmptyState>
         </ScreenScrollView>
       </Screen>

@@ -36,6 +36,7 @@ export const backup = {
     chooseAnotherFile: 'Choose another file',
     checking: 'Checking the file…',
     backupDate: 'Backup of {{date}}',
+    backupTime: 'Created at {{time}}',
     contents: 'In this backup',
     changeCount_one: '{{count, number}} to restore',
     changeCount_other: '{{count, number}} to restore',
@@ -48,7 +49,7 @@ export const backup = {
     failed:
       'The backup couldn’t be restored, and nothing was changed. Check your phone’s free storage and try again.',
     doneTitle: 'Backup restored',
-    doneMessage: 'Your templates, plan and history are ready.',
+    doneMessage: 'Here’s what was added or updated.',
     unchanged: 'Your data hasn’t been changed.',
     errors: {
       tooLarge: {
@@ -79,7 +80,7 @@ export const backup = {
       },
       invalidValue: {
         title: 'This backup is damaged',
-        message: 'It has a missing or invalid value at {{path}}. Try another backup.',
+        message: 'Some of its contents are missing or invalid. Try another backup.',
       },
     },
   },

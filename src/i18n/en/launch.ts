@@ -7,7 +7,7 @@ export const launch = {
     corrupt: {
       title: 'Your data file is damaged',
       message:
-        'Part of it can’t be read. It hasn’t been deleted or overwritten. Export it to keep a copy, then reinstall the app and restore your latest backup.',
+        'Part of it can’t be read, but it hasn’t been deleted or overwritten. Export it to keep a copy. If this keeps happening, reinstall the app and restore a backup.',
     },
     newerVersion: {
       title: 'Update the app to continue',

@@ -38,6 +38,7 @@ export const backup: typeof english = {
     chooseAnotherFile: '다른 파일 선택',
     checking: '파일 확인 중…',
     backupDate: '{{date}} 백업',
+    backupTime: '{{time}}에 만들었어요',
     contents: '백업 내용',
     changeCount_one: '{{count, number}}개 복원 예정',
     changeCount_other: '{{count, number}}개 복원 예정',
@@ -50,7 +51,7 @@ export const backup: typeof english = {
     failed:
       '복원하지 못했어요. 데이터는 그대로예요. 휴대폰 저장 공간을 확인하고 다시 시도해 주세요.',
     doneTitle: '백업을 복원했어요',
-    doneMessage: '템플릿, 계획, 기록이 준비됐어요.',
+    doneMessage: '아래 항목을 추가하거나 업데이트했어요.',
     unchanged: '데이터는 그대로 있어요.',
     errors: {
       tooLarge: {
@@ -80,7 +81,7 @@ export const backup: typeof english = {
       },
       invalidValue: {
         title: '백업이 손상됐어요',
-        message: '{{path}} 값이 없거나 올바르지 않아요. 다른 백업을 골라 주세요.',
+        message: '내용 일부가 빠졌거나 올바르지 않아요. 다른 백업을 골라 주세요.',
       },
     },
   },

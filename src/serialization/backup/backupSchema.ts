@@ -13,10 +13,11 @@ import {
   type SessionSegment,
 } from '@/domain/session/session';
 import { settingsSchema } from '@/domain/settings/settings';
+import { templateLimits } from '@/domain/template/limits';
 import { intensities, segmentKinds } from '@/domain/template/segment';
 import { templateTypes, type Template } from '@/domain/template/template';
-import { isValidTemplateName } from '@/domain/template/templateName';
 import { templateDefinitionSchema } from '@/domain/template/templateSchema';
+import { isInRange } from '@/domain/units/numbers';
 
 // The limits are those of the database, not those of the forms: a backup that the app wrote must
 // always be restorable.
@@ -96,7 +97,9 @@ const sessionSchema: z.ZodType<Session> = z
   .object({
     id,
     templateId: nullableId,
-    templateName: z.string().trim().refine(isValidTemplateName),
+    templateName: z
+      .string()
+      .refine((name) => isInRange([...name].length, templateLimits.nameLength)),
     type: z.enum(templateTypes),
     localDate: z.iso.date(),
     startedAt: timestamp,

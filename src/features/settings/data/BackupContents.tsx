@@ -29,7 +29,6 @@ const iconsByKind: Record<RecordKind, LucideIcon> = {
 
 /** Memoized, because its parent renders at every progress step. */
 export const BackupContents = memo(function BackupContents({
-  name,
   backup,
   changes,
 }: BackupFile): ReactElement {
@@ -51,7 +50,7 @@ export const BackupContents = memo(function BackupContents({
           title={t('backup.restore.backupDate', {
             date: formatDate(backup.createdAt, 'shortMonthDayYear'),
           })}
-          subtitle={name}
+          subtitle={t('backup.restore.backupTime', { time: formatDate(backup.createdAt, 'time') })}
           leading={<IconTile icon={FileCheck} color="success" />}
         />
       </ListCard>

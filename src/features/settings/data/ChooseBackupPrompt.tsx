@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { maxBackupMegabyteCount } from '@/serialization/backup/backupFormat';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
+import { ErrorDetails } from '@/ui/ErrorDetails';
 import { IconTile } from '@/ui/IconTile';
 import { ScreenScrollView } from '@/ui/Screen';
 
@@ -37,12 +38,12 @@ export function ChooseBackupPrompt({ error, onChooseFile }: ChooseBackupPromptPr
           illustration={<IconTile icon={FileX} color="danger" size={72} />}
           title={t(`backup.restore.errors.${error.reason}.title`)}
           message={t(`backup.restore.errors.${error.reason}.message`, {
-            ...error,
             megabyteCount: maxBackupMegabyteCount,
           })}
         >
           <Button title={t('backup.restore.chooseAnotherFile')} {...buttonProps} />
           <SafetyNote message={t('backup.restore.unchanged')} />
+          {error.reason === 'invalidValue' && <ErrorDetails text={error.path} />}
         </EmptyState>
       )}
     </ScreenScrollView>

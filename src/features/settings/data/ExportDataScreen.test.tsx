@@ -22,7 +22,7 @@ test('shares a backup of the stored records', async () => {
   await pressButton('Create backup');
 
   const { name, content } = getLastSharedFile(app);
-  expect(name).toBe('workout-backup-2027-01-14.json');
+  expect(name).toBe('workout-backup-2027-01-14-090000.json');
   expect(parseBackupText(content)).toMatchObject({ backup: records });
 });
 

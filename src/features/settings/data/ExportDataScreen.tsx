@@ -4,18 +4,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useExportCounts } from '@/queries/backup';
-import { Row } from '@/ui/Flex';
 import { NavigationBar } from '@/ui/NavigationBar';
 import { QueryContent } from '@/ui/QueryContent';
 import { Screen, ScreenScrollView } from '@/ui/Screen';
-import { Statistic } from '@/ui/Statistic';
 
 import { ExportCard } from './ExportCard';
+import { RecordStatistics } from './RecordStatistics';
 import { SafetyNote } from './SafetyNote';
 import { useBackupExport, useCsvExport } from './useFileExports';
 import { useLastBackupLabel } from './useLastBackupLabel';
-
-const countedKinds = ['templates', 'planEntries', 'sessions'] as const;
 
 export function ExportDataScreen(): ReactElement {
   const { t } = useTranslation();
@@ -37,15 +34,7 @@ export function ExportDataScreen(): ReactElement {
               button={{ title: t('backup.export.createBackup') }}
               fileExport={backupExport}
             >
-              <Row gap="md" wraps>
-                {countedKinds.map((kind) => (
-                  <Statistic
-                    key={kind}
-                    value={t('backup.number', { value: counts[kind] })}
-                    label={t(`backup.recordKinds.${kind}`)}
-                  />
-                ))}
-              </Row>
+              <RecordStatistics counts={counts} />
             </ExportCard>
             <ExportCard
               icon={FileSpreadsheet}

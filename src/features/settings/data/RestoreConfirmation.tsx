@@ -61,7 +61,7 @@ export function RestoreConfirmation({
     );
   }
 
-  if (restoreBackup.isSuccess) return <RestoreSuccess />;
+  if (restoreBackup.isSuccess) return <RestoreSuccess changes={file.changes} />;
   return (
     <>
       <ScreenScrollView>

@@ -3,12 +3,16 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { countVisibleRecords, type BackupRecords } from '@/domain/backup/backup';
 import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { IconTile } from '@/ui/IconTile';
 import { ScreenScrollView } from '@/ui/Screen';
 
-export function RestoreSuccess(): ReactElement {
+import { RecordStatistics } from './RecordStatistics';
+
+export function RestoreSuccess({ changes }: { changes: BackupRecords }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -18,6 +22,9 @@ export function RestoreSuccess(): ReactElement {
         title={t('backup.restore.doneTitle')}
         message={t('backup.restore.doneMessage')}
       >
+        <Card>
+          <RecordStatistics counts={countVisibleRecords(changes)} isCentered />
+        </Card>
         <Button
           title={t('common.done')}
           onPress={() => navigation.navigate('Tabs', undefined, { pop: true })}

@@ -9,7 +9,6 @@ import { useServices } from '@/services/ServicesContext';
 import { useSingleFlight } from '@/ui/useSingleFlight';
 
 export interface BackupFile {
-  name: string;
   backup: Backup;
   /** The records that a restore would add or replace. */
   changes: BackupRecords;
@@ -31,17 +30,17 @@ export function useBackupSelection(): BackupSelection {
   const { getRestoreChanges } = useBulkReads();
   const [selection, setSelection] = useState<Selection | null>(null);
 
-  async function checkFile(name: string, bytes: Uint8Array): Promise<Selection> {
+  async function checkFile(bytes: Uint8Array): Promise<Selection> {
     const result = parseBackup(bytes);
     if ('error' in result) return result;
-    return { file: { name, ...result, changes: await getRestoreChanges(result.backup) } };
+    return { file: { backup: result.backup, changes: await getRestoreChanges(result.backup) } };
   }
 
   const { mutateAsync, isPending } = useMutation({
     mutationFn: async () => {
       const result = await files.pickFile({ maxByteCount: maxBackupByteCount });
       if (result.status === 'tooLarge') setSelection({ error: { reason: 'tooLarge' } });
-      if (result.status === 'picked') setSelection(await checkFile(result.name, result.bytes));
+      if (result.status === 'picked') setSelection(await checkFile(result.bytes));
     },
     onError: () => setSelection({ error: { reason: 'unreadable' } }),
     meta: { showsOwnError: true },

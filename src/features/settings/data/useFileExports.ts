@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { lightFormat } from 'date-fns/lightFormat';
 import { useTranslation } from 'react-i18next';
 
 import { getLocalDate } from '@/domain/plan/localDate';
@@ -32,7 +33,8 @@ export function useBackupExport(): FileExport {
   return useFileExport(async () => {
     const backup = await readBackup();
     await files.shareFile({
-      name: `workout-backup-${getLocalDate(backup.createdAt)}.json`,
+      // With the time in its name, a backup made after an erase cannot replace the one before it.
+      name: `workout-backup-${lightFormat(backup.createdAt, 'yyyy-MM-dd-HHmmss')}.json`,
       mimeType: 'application/json',
       content: serializeBackup(backup),
     });

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/ui/Button';
-import { Card } from '@/ui/Card';
-import { Text } from '@/ui/Text';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Text } from './Text';
 
-/** The app sends no crash reports, so this text is all that a user can pass on. */
-export function ErrorDetails({ error }: { error: unknown }): ReactElement {
+/** Technical text, shown on request. The app sends no reports, so it is all a user can pass on. */
+export function ErrorDetails({ text }: { text: string }): ReactElement {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   if (!isExpanded) {
@@ -22,7 +22,7 @@ export function ErrorDetails({ error }: { error: unknown }): ReactElement {
   return (
     <Card>
       <Text variant="secondary" color="textMuted" selectable>
-        {String(error)}
+        {text}
       </Text>
     </Card>
   );

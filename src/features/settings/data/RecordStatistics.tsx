@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@/ui/Flex';
+import { Statistic } from '@/ui/Statistic';
+
+const countedKinds = ['templates', 'planEntries', 'sessions'] as const;
+
+interface RecordStatisticsProps {
+  counts: Record<(typeof countedKinds)[number], number>;
+  isCentered?: boolean;
+}
+
+export function RecordStatistics({ counts, isCentered }: RecordStatisticsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row gap="md" wraps>
+      {countedKinds.map((kind) => (
+        <Statistic
+          key={kind}
+          value={t('backup.number', { value: counts[kind] })}
+          label={t(`backup.recordKinds.${kind}`)}
+          isCentered={isCentered}
+        />
+      ))}
+    </Row>
+  );
+}
