@@ -45,7 +45,8 @@ test('the calendar', async ({ page, t, openApp, openTab, pressButton, captureSta
   await captureState('plan-agenda', { subject: page.getByRole('button', { name: /: .*Tabata/ }) });
 });
 
-test('planning a day', async ({
+test('adding and changing entries', async ({
+  page,
   t,
   openApp,
   openTab,
@@ -71,18 +72,11 @@ test('planning a day', async ({
   await pressButton(t('common.moreActions', { name }));
   await pressButton(t('plan.actions.repeat'));
   await captureState('plan-repeat');
-});
 
-test('changing an entry', async ({
-  t,
-  openApp,
-  openTab,
-  openJanuaryDay,
-  pressButton,
-  captureState,
-}) => {
-  await openApp('sample');
-  await openTab('Plan');
+  await pressButton(t('plan.repeat.confirm'));
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await pressButton(t('common.back'));
   await openJanuaryDay(14);
   await captureState('plan-day-ticked');
 

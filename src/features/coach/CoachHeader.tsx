@@ -9,10 +9,12 @@ import { useDateFormatters } from '@/i18n/useDateFormatters';
 import { IconButton } from '@/ui/IconButton';
 import { TitleHeader } from '@/ui/TitleHeader';
 
+import type { CoachNavigation } from './coachNavigation';
+
 export function CoachHeader({ today }: { today: LocalDate }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatters();
-  const navigation = useNavigation();
+  const navigation = useNavigation<CoachNavigation>();
   return (
     <TitleHeader
       overline={formatDate(today, 'weekdayMonthDay')}
@@ -22,9 +24,7 @@ export function CoachHeader({ today }: { today: LocalDate }): ReactElement {
           <IconButton
             icon={ChartNoAxesColumn}
             label={t('coach.history')}
-            onPress={() =>
-              navigation.navigate('Tabs', { screen: 'Coach', params: { screen: 'History' } })
-            }
+            onPress={() => navigation.navigate('History')}
           />
           <IconButton
             icon={Settings}

@@ -118,6 +118,17 @@ test('tomorrow’s workout becomes today’s at midnight', async () => {
   expect(screen.getByRole('button', { name: 'Start Legs' })).toBeOnTheScreen();
 });
 
+test('the Coach tab shows Coach home again after History was closed', async () => {
+  await renderApp();
+  await pressButton('History');
+  await pressButton('Back');
+
+  await openTab('Plan');
+  await openTab('Coach');
+
+  expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+});
+
 test('the last session opens its detail', async () => {
   const sessions = [buildSession(legsTemplate, '2027-01-02'), buildSession(tabataTemplate, today)];
   await renderApp({ templates, sessions });

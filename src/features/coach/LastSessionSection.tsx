@@ -9,6 +9,8 @@ import { Button } from '@/ui/Button';
 import { ListCard } from '@/ui/Card';
 import { SectionHeader } from '@/ui/SectionHeader';
 
+import type { CoachNavigation } from './coachNavigation';
+
 interface LastSessionSectionProps {
   session: SessionHeader;
   today: LocalDate;
@@ -16,7 +18,7 @@ interface LastSessionSectionProps {
 
 export function LastSessionSection({ session, today }: LastSessionSectionProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useNavigation<CoachNavigation>();
   return (
     <>
       <SectionHeader
@@ -27,9 +29,7 @@ export function LastSessionSection({ session, today }: LastSessionSectionProps):
             label={t('coach.historyLinkLabel')}
             variant="link"
             size="small"
-            onPress={() =>
-              navigation.navigate('Tabs', { screen: 'Coach', params: { screen: 'History' } })
-            }
+            onPress={() => navigation.navigate('History')}
           />
         }
       />
