@@ -9,8 +9,6 @@ import {
   type DatedSetValues,
   type SetMeasure,
 } from '@/domain/session/exerciseProgress';
-import { formatDuration } from '@/domain/units/duration';
-import { formatWeightValue } from '@/domain/units/weight';
 import { joinDetails } from '@/i18n/joinDetails';
 import { useDateFormatters } from '@/i18n/useDateFormatters';
 import { useExerciseHistory } from '@/queries/progress';
@@ -23,28 +21,35 @@ import { ListRow } from '@/ui/ListRow';
 import { QueryContent } from '@/ui/QueryContent';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { SegmentedControl } from '@/ui/SegmentedControl';
-import { Statistic } from '@/ui/Statistic';
 import { Text } from '@/ui/Text';
 
-import { useMeasureFormatter } from './useMeasureFormatter';
+import { MeasureFigure } from './MeasureFigure';
+import { useMeasureFormatters } from './useMeasureFormatters';
 
 function BestSet({ bestSet }: { bestSet: DatedSetValues }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatters();
-  const formatMeasure = useMeasureFormatter();
+  const { formatMeasure } = useMeasureFormatters();
   const figures = setMeasures.flatMap((measure) => {
     const value = bestSet[measure];
-    return value === null ? [] : formatMeasure(measure, value);
+    return value === null ? [] : { measure, value };
   });
   const dateText = formatDate(bestSet.localDate, 'shortMonthDayYear');
+  const caption = joinDetails(t('progress.exercise.bestSet'), dateText);
+  const resultText = figures.map(({ measure, value }) => formatMeasure(measure, value)).join(' × ');
   return (
-    <Row gap="md" wraps>
+    <Row gap="md" accessible role="group" aria-label={`${caption}: ${resultText}`}>
       <IconTile icon={Trophy} color="accentText" />
-      <Statistic
-        size="figure"
-        value={figures.join(' × ')}
-        label={joinDetails(t('progress.exercise.bestSet'), dateText)}
-      />
+      <Column flex={1}>
+        <Row gap="md" wraps>
+          {figures.map((figure) => (
+            <MeasureFigure key={figure.measure} {...figure} />
+          ))}
+        </Row>
+        <Text variant="label" color="textMuted">
+          {caption}
+        </Text>
+      </Column>
     </Row>
   );
 }
@@ -53,23 +58,18 @@ function TrendChart({ sessionMaxima }: { sessionMaxima: DatedSetValues[] }): Rea
   const { t } = useTranslation();
   const { formatDate } = useDateFormatters();
   const { weightUnit } = useSettings();
-  const formatMeasure = useMeasureFormatter();
+  const { formatMeasure, formatMeasureParts } = useMeasureFormatters();
   const [selectedMeasure, setSelectedMeasure] = useState<SetMeasure | null>(null);
   const measures = setMeasures.filter((key) =>
     sessionMaxima.some((maxima) => maxima[key] !== null),
   );
   const measure = selectedMeasure ?? measures[0] ?? 'repCount';
 
-  function formatValue(value: number): string {
-    if (measure === 'weightKg') return formatWeightValue(value, weightUnit);
-    return measure === 'durationSec' ? formatDuration(value) : String(value);
-  }
-
   const columns = sessionMaxima.flatMap(({ localDate, [measure]: value }) => {
     if (value === null) return [];
     return {
       value,
-      valueText: formatValue(value),
+      valueText: formatMeasureParts(measure, value).valueText,
       axisText: formatDate(localDate, 'numericMonthDay'),
       label: `${formatDate(localDate, 'monthDay')}: ${formatMeasure(measure, value)}`,
     };

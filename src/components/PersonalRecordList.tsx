@@ -13,12 +13,13 @@ import { Column, Row } from '@/ui/Flex';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 
-import { useMeasureFormatter } from './useMeasureFormatter';
+import { MeasureFigure } from './MeasureFigure';
+import { useMeasureFormatters } from './useMeasureFormatters';
 
 function PersonalRecordRow({ record }: { record: PersonalRecord }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const formatMeasure = useMeasureFormatter();
+  const { formatMeasure } = useMeasureFormatters();
   const { measure, exerciseId, value, previousValue } = record;
   return (
     <Row gap="md" accessible>
@@ -35,9 +36,7 @@ function PersonalRecordRow({ record }: { record: PersonalRecord }): ReactElement
           )}
         </Text>
       </Column>
-      <Text variant="figure" maxFontSizeMultiplier={1.3}>
-        {formatMeasure(measure, value)}
-      </Text>
+      <MeasureFigure measure={measure} value={value} />
     </Row>
   );
 }

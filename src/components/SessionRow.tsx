@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { addMonthsToDate, getWeekStart, type LocalDate } from '@/domain/plan/localDate';
+import { addMonthsToDate, type LocalDate } from '@/domain/plan/localDate';
 import type { SessionHeader } from '@/domain/session/session';
 import { formatDuration } from '@/domain/units/duration';
 import { joinDetails } from '@/i18n/joinDetails';
 import { useDateFormatters } from '@/i18n/useDateFormatters';
-import { useFirstWeekday } from '@/services/useFirstWeekday';
 import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
+import { useIsNarrowLayout } from '@/ui/useIsNarrowLayout';
 
 import { TemplateTypeTile } from './TemplateTypeTile';
 import { useUnitFormatters } from './useUnitFormatters';
@@ -25,15 +25,14 @@ export function SessionRow({ session, today, onPress }: SessionRowProps): ReactE
   const { t } = useTranslation();
   const { formatDate, formatRelativeDay } = useDateFormatters();
   const { formatDistance } = useUnitFormatters();
-  const firstWeekday = useFirstWeekday();
+  const isNarrow = useIsNarrowLayout();
   const { templateName, type, localDate, distanceKm, perceivedEffort } = session;
 
   function formatSessionDate(): string {
-    if (getWeekStart(localDate, firstWeekday) === getWeekStart(today, firstWeekday)) {
-      return formatDate(localDate, 'shortWeekday');
+    if (localDate < addMonthsToDate(today, -maxMonthCountWithoutYear)) {
+      return formatDate(localDate, 'shortMonthDayYear');
     }
-    const needsYear = localDate < addMonthsToDate(today, -maxMonthCountWithoutYear);
-    return formatDate(localDate, needsYear ? 'shortMonthDayYear' : 'shortWeekdayMonthDay');
+    return formatDate(localDate, isNarrow ? 'shortMonthDay' : 'shortWeekdayMonthDay');
   }
 
   function formatResult(): string {
@@ -52,7 +51,7 @@ export function SessionRow({ session, today, onPress }: SessionRowProps): ReactE
       label={`${templateName}, ${durationText}`}
       leading={<TemplateTypeTile type={type} />}
       trailing={
-        <Text variant="figure" maxFontSizeMultiplier={1.3}>
+        <Text variant={isNarrow ? 'smallFigure' : 'figure'} maxFontSizeMultiplier={1.3}>
           {durationText}
         </Text>
       }

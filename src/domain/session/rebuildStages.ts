@@ -2,7 +2,7 @@ import type { SessionSegment } from './session';
 import { groupSegmentsByItem } from './sessionResults';
 import type { BaseInterval, Stage } from '../template/stage';
 
-function createStage<Targets>(
+function rebuildStage<Targets>(
   stageSegments: readonly SessionSegment[],
   getTargets: (segment: SessionSegment) => Targets,
 ): Stage<BaseInterval & Targets> {
@@ -44,10 +44,10 @@ export function rebuildStages<Targets>(
     const continuesStage =
       stageSegments !== undefined &&
       (itemIndexes.indexOf(itemIndex) < stageEndIndex ||
-        isJoinedByRecovery(createStage(stageSegments, getTargets), repeats));
+        isJoinedByRecovery(rebuildStage(stageSegments, getTargets), repeats));
     if (continuesStage) stageSegments.push(...repeats);
     else segmentsByStage.push([...repeats]);
     stageEndIndex = Math.max(stageEndIndex, itemIndexes.lastIndexOf(itemIndex));
   }
-  return segmentsByStage.map((stageSegments) => createStage(stageSegments, getTargets));
+  return segmentsByStage.map((stageSegments) => rebuildStage(stageSegments, getTargets));
 }

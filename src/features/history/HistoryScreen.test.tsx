@@ -54,7 +54,7 @@ test.each([
   ['2027-01-11', 'This week'],
   ['2027-01-10', 'Last week'],
   ['2026-12-30', 'Dec 28 – Jan 3'],
-  ['2026-12-22', 'Dec 21 – Dec 27, 2026'],
+  ['2026-12-22', 'Dec 21 – 27, 2026'],
   ['2026-01-01', 'Dec 29, 2025 – Jan 4, 2026'],
 ])('a session of %s is under the heading "%s"', async (date, expectedHeading) => {
   await openHistory({ sessions: [buildSession(legsTemplate, date)] });
@@ -138,7 +138,7 @@ test('the chart reaches weeks before its first page', async () => {
 
   await pressButton('Earlier weeks');
 
-  expect(screen.getByRole('radio', { name: 'Oct 5 – Oct 11, 2026: 18 min' })).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Oct 5 – 11, 2026: 18 min' })).toBeOnTheScreen();
 });
 
 test('the chart cannot move before the first session or after the current week', async () => {

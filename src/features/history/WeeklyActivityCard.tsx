@@ -20,12 +20,14 @@ import { QueryContent } from '@/ui/QueryContent';
 import { Statistic } from '@/ui/Statistic';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
+import { useIsNarrowLayout } from '@/ui/useIsNarrowLayout';
 
 import { useWeekFormatter } from './useWeekFormatter';
 
 function WeekStatistics({ totals }: { totals: WeekTotals }): ReactElement {
   const { t } = useTranslation();
   const { distanceUnit } = useSettings();
+  const size = useIsNarrowLayout() ? 'figure' : 'statistic';
   const minutes = String(getActiveMinutes(totals));
   const distance = convertFromKm(totals.distanceKm, distanceUnit).toFixed(1);
   const figures = [
@@ -36,8 +38,8 @@ function WeekStatistics({ totals }: { totals: WeekTotals }): ReactElement {
   return (
     <Row gap="sm" wraps>
       {figures.map((figure) => (
-        <Column key={figure.label} style={figure.unit ? styles.figureWithUnit : styles.figure}>
-          <Statistic {...figure} />
+        <Column key={figure.label} style={styles.figure}>
+          <Statistic {...figure} size={size} />
         </Column>
       ))}
     </Row>
@@ -122,11 +124,10 @@ export function WeeklyActivityCard({ today, type }: WeeklyActivityCardProps): Re
 }
 
 const styles = StyleSheet.create({
-  // The height of the loaded card, so that the list does not move when the chart appears.
-  card: { minHeight: 272, gap: spacing.sm },
-  // Minimum widths keep the figures in position when another week is selected.
-  figure: { minWidth: '23%' },
-  figureWithUnit: { minWidth: '33%' },
+  // Reserves the chart's space while it loads.
+  card: { minHeight: 252, gap: spacing.sm },
+  // A minimum width keeps the figures in position when another week is selected.
+  figure: { minWidth: '31%' },
   // The buttons' touch targets extend into the card's padding.
   header: { marginVertical: -spacing.md, marginRight: -spacing.md },
 });

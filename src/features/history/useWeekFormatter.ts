@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { addDaysToDate, getWeekStart, type LocalDate } from '@/domain/plan/localDate';
+import {
+  addDaysToDate,
+  getMonthStart,
+  getWeekStart,
+  type LocalDate,
+} from '@/domain/plan/localDate';
 import { useDateFormatters } from '@/i18n/useDateFormatters';
 import { useFirstWeekday } from '@/services/useFirstWeekday';
 
@@ -14,7 +19,10 @@ export function useWeekFormatter(today: LocalDate): (weekStart: LocalDate) => st
     if (addDaysToDate(weekStart, 7) === currentWeekStart) return t('history.lastWeek');
     const weekEnd = addDaysToDate(weekStart, 6);
     const start = formatDate(weekStart, 'shortMonthDay');
-    const end = formatDate(weekEnd, 'shortMonthDay');
+    const end =
+      getMonthStart(weekEnd) === getMonthStart(weekStart)
+        ? t('history.dayOfMonth', { day: formatDate(weekEnd, 'day') })
+        : formatDate(weekEnd, 'shortMonthDay');
     const year = formatDate(weekEnd, 'year');
     if (year === formatDate(today, 'year')) return t('history.weekRange', { start, end });
     if (year === formatDate(weekStart, 'year')) {

@@ -13,6 +13,7 @@ export const history = {
   },
   thisWeek: 'This week',
   lastWeek: 'Last week',
+  dayOfMonth: '{{day}}',
   weekRange: '{{start}} – {{end}}',
   weekRangeWithYear: '{{start}} – {{end}}, {{year}}',
   chart: {

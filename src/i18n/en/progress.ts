@@ -4,6 +4,8 @@ export const progress = {
   streak: 'Streak',
   weeksUnit_one: 'week',
   weeksUnit_other: 'weeks',
+  repsUnit_one: 'rep',
+  repsUnit_other: 'reps',
   records: {
     title_one: 'Personal record',
     title_other: 'Personal records',

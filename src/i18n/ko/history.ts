@@ -15,6 +15,7 @@ export const history: typeof english = {
   },
   thisWeek: '이번 주',
   lastWeek: '지난주',
+  dayOfMonth: '{{day}}일',
   weekRange: '{{start}}~{{end}}',
   weekRangeWithYear: '{{year}} {{start}}~{{end}}',
   chart: {

@@ -6,6 +6,8 @@ export const progress: typeof english = {
   streak: '연속 운동',
   weeksUnit_one: '주',
   weeksUnit_other: '주',
+  repsUnit_one: '회',
+  repsUnit_other: '회',
   records: {
     title_one: '개인 최고 기록',
     title_other: '개인 최고 기록',
@@ -22,7 +24,7 @@ export const progress: typeof english = {
     emptyTitle: '아직 기록한 세트가 없어요',
     emptyMessage: '이 동작으로 운동하면 최고 세트와 변화를 볼 수 있어요.',
     bestSet: '최고 세트',
-    trend: '운동별 최고 기록',
+    trend: '회차별 최고 기록',
     measures: { weightKg: '무게', repCount: '횟수', durationSec: '시간' },
   },
 };
