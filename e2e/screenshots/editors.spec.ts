@@ -170,6 +170,8 @@ test.describe('with sample data', () => {
 
   test('dragging', async ({ page, t, language, captureState, openSampleTemplate }) => {
     const name = getExercise('squat').name[language];
+    // A dragged card keeps its initial width, so a screen that narrows would push it sideways.
+    await page.setViewportSize({ width: 320, height: 568 });
     await openSampleTemplate('strength', 'Full body');
     await dragItem(page, page.getByLabel(t('templates.dragHandle', { name })), 70);
     await captureState('editor-dragging');

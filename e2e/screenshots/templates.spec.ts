@@ -1,3 +1,4 @@
+import { programsById } from '@/domain/program/programsById';
 import { longRunTemplate } from '@dev/scenarios/sampleTemplates';
 
 import { expect, test } from '../support/screenshotTest';
@@ -45,4 +46,28 @@ test('filled template list', async ({ page, t, openApp, openTab, pressButton, ca
 
   await pressButton(t('common.delete'));
   await captureState('templates-delete-with-entries');
+});
+
+test('program templates', async ({
+  page,
+  t,
+  language,
+  openApp,
+  openTab,
+  pressButton,
+  captureState,
+}) => {
+  const programName = programsById.cyclingBase.name[language];
+  await openApp();
+  await openTab('Workout');
+  await pressButton(t('workout.browseLibrary'));
+  await pressButton(programName);
+  await pressButton(t('programs.setUp'));
+  await pressButton(t('programs.setup.confirm'));
+  await page.getByRole('button', { name: t('programs.startNext') }).waitFor();
+
+  await openApp();
+  await openTab('Workout');
+  await pressButton(programName);
+  await captureState('templates-program');
 });

@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import type { ExerciseId } from '@/domain/exercise/exercise';
 import { listExerciseIds, type TemplateDefinition } from '@/domain/template/template';
+import { joinDetails } from '@/i18n/joinDetails';
 import { Column, Row } from '@/ui/Flex';
 import { Text } from '@/ui/Text';
 import { createThemedStyles } from '@/ui/theme';
@@ -48,7 +49,9 @@ interface TemplateOverviewProps {
 
 /** The non-interactive body of a template card. */
 export function TemplateOverview({ definition, trailing }: TemplateOverviewProps): ReactElement {
-  const { segments, subtitle } = useTemplateSummary(definition);
+  const { segments, typeName, durationText, detailText } = useTemplateSummary(definition);
+  // No-break spaces make a narrow card wrap before "4 exercises" rather than inside it.
+  const subtitle = joinDetails(typeName, durationText, detailText.replaceAll(' ', '\u00A0'));
   const exerciseIds = listExerciseIds(definition);
   return (
     <Column gap="md">

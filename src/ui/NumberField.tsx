@@ -86,6 +86,13 @@ export function DurationField({
   const { t } = useTranslation();
   const { focusHandlers, inputRef, isFocused } = useFieldFocus();
   const inputProps = { errorMessage, inputMode: 'numeric', placeholder: '0' } as const;
+
+  // "1:5" could be read as 1:50, so a single digit is padded once the user has finished typing.
+  function handleSecondsBlur(): void {
+    focusHandlers.onBlur();
+    if (/^\d$/.test(value.seconds)) onChange({ ...value, seconds: `0${value.seconds}` });
+  }
+
   return (
     <FieldFrame
       title={title}
@@ -118,6 +125,7 @@ export function DurationField({
           style={styles.secondsInput}
           {...inputProps}
           {...focusHandlers}
+          onBlur={handleSecondsBlur}
         />
       </Row>
     </FieldFrame>

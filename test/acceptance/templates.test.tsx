@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { colorsByScheme } from '@/ui/tokens';
 import { legsTemplate } from '@dev/scenarios/sampleTemplates';
@@ -10,7 +10,13 @@ import {
   saveTemplate,
   selectMenuAction,
 } from '../support/templateActions';
-import { enterText, openTab, pressButton, selectOption } from '../support/userActions';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  selectOption,
+  waitUntilIdle,
+} from '../support/userActions';
 
 /** Empties every input first, so that no default value can stand in for a typed one. */
 async function retypeInputs(textsByLabel: Record<string, string>) {
@@ -99,7 +105,8 @@ describe('deleting a template that is planned on two future days', () => {
 
     await pressButton('Delete template');
     await openTab('Coach');
-    await pressButton('History');
+    fireEvent.press(screen.getByLabelText('History'));
+    await waitUntilIdle();
 
     expect(screen.getByRole('button', { name: /Legs/ })).toBeOnTheScreen();
   });

@@ -1,5 +1,5 @@
-import { useFormik } from 'formik';
-import { useState, type ReactElement } from 'react';
+import { useFormik, type FormikHelpers } from 'formik';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -15,13 +15,33 @@ import { UnsavedChangesGuard } from '@/ui/UnsavedChangesGuard';
 import { EditorNavigationBar } from './editor/EditorNavigationBar';
 import { EditorTotals } from './editor/EditorTotals';
 import { NameField } from './editor/NameField';
+import type { EditorScrollRef } from './editor/SortableList';
 import { useSaveTemplate } from './editor/useSaveTemplate';
 import { createFormValues } from './form/createFormValues';
+import type { FormValues } from './form/formValues';
 import { parseFormValues } from './form/parseFormValues';
 import { validateForm } from './form/validateForm';
 import { StagesFields } from './stages/StagesFields';
 import { StrengthFields } from './strength/StrengthFields';
 import { TabataFields } from './tabata/TabataFields';
+
+interface TypeFieldsProps {
+  values: FormValues;
+  setField: FormikHelpers<FormValues>['setFieldValue'];
+  scrollRef: EditorScrollRef;
+}
+
+function TypeFields({ values, ...props }: TypeFieldsProps): ReactElement {
+  switch (values.type) {
+    case 'strength':
+      return <StrengthFields values={values} {...props} />;
+    case 'running':
+    case 'cycling':
+      return <StagesFields values={values} {...props} />;
+    case 'tabata':
+      return <TabataFields values={values} {...props} />;
+  }
+}
 
 /**
  * Formik's context would render every field on each keystroke. The values are passed as props to
@@ -45,7 +65,8 @@ export function TemplateEditorScreen({ route }: RootScreenProps<'TemplateEditor'
   });
   const { definition, errors } = validateForm(t, values, settings);
   const [firstError] = Object.values(errors);
-  const fieldsProps = { setField: setFieldValue, scrollRef };
+  // The screen starts to slide in without waiting for the cards, which are most of its render time.
+  const showsFields = useDeferredValue(true, false);
 
   return (
     <Screen>
@@ -66,11 +87,9 @@ export function TemplateEditorScreen({ route }: RootScreenProps<'TemplateEditor'
           isInvalid={errors.name !== undefined}
           setField={setFieldValue}
         />
-        {values.type === 'strength' && <StrengthFields values={values} {...fieldsProps} />}
-        {(values.type === 'running' || values.type === 'cycling') && (
-          <StagesFields values={values} {...fieldsProps} />
+        {showsFields && (
+          <TypeFields values={values} setField={setFieldValue} scrollRef={scrollRef} />
         )}
-        {values.type === 'tabata' && <TabataFields values={values} {...fieldsProps} />}
       </FormScrollView>
       <UnsavedChangesGuard hasChanges={dirty || hasUnsavedContent} isSaved={isSaved} />
     </Screen>

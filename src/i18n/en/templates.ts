@@ -15,7 +15,7 @@ export const templates = {
   saved: '{{name}} saved',
   deleted: '{{name}} deleted',
   deletion: {
-    title: 'Delete {{name}}?',
+    title: 'Delete “{{name}}”?',
     message: 'Your past sessions stay in History.',
     messageWithEntries_one:
       'This also removes {{count}} entry from your upcoming plan. Your past sessions stay in History.',
@@ -27,7 +27,7 @@ export const templates = {
   typeDescriptions: {
     strength: 'Sets of bodyweight or dumbbell exercises',
     running: 'Treadmill intervals with speed and incline',
-    cycling: 'Indoor bike stages with effort and cadence',
+    cycling: 'Bike stages with effort and cadence',
     tabata: 'Short all-out rounds with brief rests',
   },
   library: { title: 'Ready-made workouts', description: 'Start from a workout or a program' },
@@ -92,7 +92,7 @@ export const templates = {
   tabata: {
     setRest: 'Set rest',
     exercises: 'Exercises',
-    exercisesDescription: 'Optional. They take turns round by round, each with its demo.',
+    exercisesDescription: 'Optional. They take turns, one per round.',
   },
   rangeErrors: {
     name: 'Enter a name of {{min}} to {{max}} characters.',

@@ -17,7 +17,7 @@ export const templates: typeof english = {
   saved: '{{name}} 템플릿을 저장했어요',
   deleted: '{{name}} 템플릿을 삭제했어요',
   deletion: {
-    title: '{{name}} 템플릿을 삭제할까요?',
+    title: '‘{{name}}’ 템플릿을 삭제할까요?',
     message: '지난 운동 기록은 그대로 남아요.',
     messageWithEntries_one:
       '예정된 계획 {{count}}개도 함께 삭제돼요. 지난 운동 기록은 그대로 남아요.',
@@ -28,11 +28,11 @@ export const templates: typeof english = {
   newTemplate: '새 템플릿',
   typeDescriptions: {
     strength: '맨몸·덤벨 동작을 세트로 구성해요',
-    running: '러닝머신 속도와 경사를 구간별로 정해요',
+    running: '속도와 경사를 구간별로 정해요',
     cycling: '강도와 케이던스를 구간별로 정해요',
     tabata: '짧은 전력 운동과 휴식을 반복해요',
   },
-  library: { title: '추천 운동', description: '준비된 운동이나 프로그램으로 시작해요' },
+  library: { title: '추천 운동', description: '바로 쓸 수 있는 운동과 프로그램' },
   zwoImport: { title: 'Zwift 파일 가져오기', description: '.zwo 형식의 사이클·러닝 운동' },
   suggestedNames: {
     strength: '근력 운동',
@@ -41,7 +41,7 @@ export const templates: typeof english = {
     tabata: '타바타 타이머',
   },
   name: '이름',
-  total: '전체',
+  total: '총 시간',
   estimated: '예상',
   setCount_one: '{{count}}세트',
   setCount_other: '{{count}}세트',
@@ -94,7 +94,7 @@ export const templates: typeof english = {
   tabata: {
     setRest: '세트 간 휴식',
     exercises: '동작',
-    exercisesDescription: '동작을 넣으면 라운드마다 돌아가며 시범을 보여 줘요. 넣지 않아도 돼요.',
+    exercisesDescription: '동작을 넣으면 라운드마다 돌아가며 나와요.',
   },
   rangeErrors: {
     name: '이름을 {{min}}~{{max}}자로 입력해 주세요.',

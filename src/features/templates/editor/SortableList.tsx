@@ -5,11 +5,12 @@ import Sortable from 'react-native-sortables';
 
 import { spacing } from '@/ui/tokens';
 
+import { DragOutline } from './DragOutline';
 import { moveItem, type KeyedItem, type UpdateItems } from '../form/keyedItems';
 
 export type EditorScrollRef = AnimatedRef<KeyboardAwareScrollViewRef>;
 
-const mountBatchSize = 3;
+const mountBatchSize = 2;
 
 /** Mounts one batch per frame, so that a list of 30 cards opens as fast as a short one. */
 function useMountedCount(itemCount: number): number {
@@ -32,7 +33,12 @@ function Cell({ itemKey }: { itemKey: string }): ReactNode {
 }
 
 function renderCell({ item: itemKey }: { item: string }): ReactElement {
-  return <Cell itemKey={itemKey} />;
+  return (
+    <>
+      <Cell itemKey={itemKey} />
+      <DragOutline />
+    </>
+  );
 }
 
 interface SortableListProps<Item> {
@@ -66,6 +72,7 @@ export function SortableList<Item extends KeyedItem>({
         customHandle
         overDrag="vertical"
         activeItemScale={1}
+        inactiveItemOpacity={1}
         enableActiveItemSnap={false}
         itemEntering={null}
         itemExiting={null}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { ProfileIllustration } from '@/components/ProfileIllustration';
 import { Button } from '@/ui/Button';
@@ -9,6 +10,9 @@ import { EmptyState } from '@/ui/EmptyState';
 import { ScreenScrollView } from '@/ui/Screen';
 
 import { useTypePickerState } from './useTypePickerState';
+
+/** Below this, the illustration would push the buttons off screen. */
+const minIllustratedWindowHeight = 660;
 
 interface EmptyTemplateListProps {
   title: string;
@@ -19,9 +23,14 @@ export function EmptyTemplateList({ title, message }: EmptyTemplateListProps): R
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { openPicker } = useTypePickerState();
+  const hasIllustration = useWindowDimensions().height >= minIllustratedWindowHeight;
   return (
     <ScreenScrollView>
-      <EmptyState illustration={<ProfileIllustration />} title={title} message={message}>
+      <EmptyState
+        illustration={hasIllustration && <ProfileIllustration />}
+        title={title}
+        message={message}
+      >
         <Button title={t('workout.createTemplate')} icon={Plus} onPress={openPicker} />
         <Button
           title={t('workout.browseLibrary')}

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   createStage,
@@ -62,6 +62,16 @@ describe('units', () => {
     await enterText('Warm-up, Speed', '16');
 
     expect(screen.getByText('Enter a speed from 0.6 to 15.5 mph.')).toBeOnTheScreen();
+  });
+
+  test('pads one digit of seconds when the input loses focus', async () => {
+    const label = 'Warm-up, Duration, seconds';
+    await openNewTemplate('Running');
+    await enterText(label, '5');
+
+    fireEvent(screen.getByLabelText(label), 'blur');
+
+    expect(screen.getByLabelText(label)).toHaveDisplayValue('05');
   });
 
   test('states the duration range in minutes and seconds', async () => {

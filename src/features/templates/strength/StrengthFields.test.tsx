@@ -25,7 +25,7 @@ test('totals 3 × 30 s with 15 s rest as 2:00', async () => {
 test('shows a total with repetition sets as approximate', async () => {
   await openExercises(['squat']);
 
-  expect(screen.getByLabelText('Estimated · 3 sets: ~4 min')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Estimated · 3 sets: ≈4 min')).toBeOnTheScreen();
 });
 
 test('adds exercises in the order of selection', async () => {
