@@ -78,7 +78,7 @@ test('program setup', async ({ page, t, language, pressButton, captureState }) =
   await pressButton(t('programs.setUp'));
   await captureState('program-setup');
   await captureState('program-setup-preview', {
-    subject: page.getByText(t('programs.week', { weekNumber: 9 })),
+    subject: page.getByText(t('programs.week', { weekNumber: 9 })).filter({ visible: true }),
   });
 
   const selectedDay = page.getByRole('checkbox', { checked: true }).first();

@@ -3,7 +3,7 @@ import type { WorkoutContent } from './workoutContent';
 import { getExercise } from '../exercise/catalog';
 import type { Equipment, Exercise, ExerciseId } from '../exercise/exercise';
 
-export type WorkoutEquipment = Exclude<Equipment, 'none'> | 'treadmill' | 'bike';
+type WorkoutEquipment = Exclude<Equipment, 'none'> | 'treadmill' | 'bike';
 
 export interface WorkoutRequirements {
   exerciseIds: ExerciseId[];

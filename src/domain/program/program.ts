@@ -27,7 +27,7 @@ export function listProgramWorkouts(program: Program): BundledWorkout[] {
 }
 
 /** One-based, as shown to the user. */
-export interface ProgramPosition {
+interface ProgramPosition {
   weekNumber: number;
   workoutNumber: number;
 }

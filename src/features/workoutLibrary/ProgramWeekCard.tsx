@@ -4,15 +4,10 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ExerciseThumbnail } from '@/components/ExerciseDemo';
-import { useTemplateSummary } from '@/components/useTemplateSummary';
-import { WorkoutProfile } from '@/components/WorkoutProfile';
 import { groupBy } from '@/domain/groupBy';
 import type { BundledWorkout } from '@/domain/library/workoutContent';
 import { workoutsPerWeek, type ProgramWeek } from '@/domain/program/program';
 import { isWorkoutDone, type ProgramProgress } from '@/domain/program/programProgress';
-import { listExerciseIds } from '@/domain/template/template';
-import { joinDetails } from '@/i18n/joinDetails';
 import { useLanguage } from '@/i18n/useLanguage';
 import { ListCard } from '@/ui/Card';
 import { Row } from '@/ui/Flex';
@@ -20,46 +15,7 @@ import { Icon } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
 import { spacing } from '@/ui/tokens';
 
-import { useWorkoutDefinition } from './useWorkoutDefinition';
-
-const thumbnailSize = 42;
-
-interface WorkoutRowProps {
-  workout: BundledWorkout;
-  occurrenceCount: number;
-  onPress: (workout: BundledWorkout) => void;
-}
-
-function WorkoutRow({ workout, occurrenceCount, onPress }: WorkoutRowProps): ReactElement {
-  const { t } = useTranslation();
-  const definition = useWorkoutDefinition(workout);
-  const { segments, durationText } = useTemplateSummary(definition);
-  const exerciseIds = listExerciseIds(definition);
-  return (
-    <ListRow
-      title={definition.name}
-      titleVariant="action"
-      subtitle={joinDetails(
-        durationText,
-        occurrenceCount > 1 ? t('programs.timesPerWeek', { count: occurrenceCount }) : null,
-      )}
-      leading={
-        exerciseIds.length > 0 ? (
-          <Row gap="xs">
-            {exerciseIds.slice(0, 2).map((exerciseId) => (
-              <ExerciseThumbnail key={exerciseId} exerciseId={exerciseId} size={thumbnailSize} />
-            ))}
-          </Row>
-        ) : (
-          <View style={styles.profile}>
-            <WorkoutProfile segments={segments} height={32} maxBarCount={24} />
-          </View>
-        )
-      }
-      onPress={() => onPress(workout)}
-    />
-  );
-}
+import { ProgramWorkoutRow } from './ProgramWorkoutRow';
 
 function WeekTicks({
   progress,
@@ -116,7 +72,7 @@ export const ProgramWeekCard = memo(function ProgramWeekCard({
           trailing={progress && <WeekTicks progress={progress} weekIndex={weekIndex} />}
         />
         {[...occurrencesByWorkout].map(([workout, occurrences]) => (
-          <WorkoutRow
+          <ProgramWorkoutRow
             key={workout.name.en}
             workout={workout}
             occurrenceCount={occurrences.length}
@@ -128,7 +84,4 @@ export const ProgramWeekCard = memo(function ProgramWeekCard({
   );
 });
 
-const styles = StyleSheet.create({
-  week: { paddingTop: spacing.md },
-  profile: { width: 2 * thumbnailSize + spacing.xs },
-});
+const styles = StyleSheet.create({ week: { paddingTop: spacing.md } });

@@ -60,8 +60,8 @@ export const coreInstructions = {
         ko: '두 발을 포개고 몸이 일직선이 될 때까지 골반을 들어요.',
       },
       {
-        en: 'Hold with your chest facing forward, breathing steadily.',
-        ko: '가슴은 정면을 향하게 하고 고르게 숨 쉬며 버텨요.',
+        en: 'Reach your top arm to the ceiling and hold, breathing steadily.',
+        ko: '위쪽 팔을 천장으로 뻗고 고르게 숨 쉬며 버텨요.',
       },
       {
         en: 'Switch sides halfway through the set.',

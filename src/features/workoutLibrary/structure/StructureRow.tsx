@@ -7,6 +7,8 @@ import { Text } from '@/ui/Text';
 import { createThemedStyles } from '@/ui/theme';
 import { radii, spacing } from '@/ui/tokens';
 
+import { useIsTextEnlarged } from '../useIsTextEnlarged';
+
 interface StructureRowProps {
   leading: ReactNode;
   title: string;
@@ -20,6 +22,8 @@ export function StructureRow({
   subtitle,
   figure,
 }: StructureRowProps): ReactElement {
+  const isTextEnlarged = useIsTextEnlarged();
+  const figureText = <Text variant="smallFigure">{figure}</Text>;
   return (
     <Row gap="md">
       {leading}
@@ -30,10 +34,9 @@ export function StructureRow({
             {subtitle}
           </Text>
         )}
+        {isTextEnlarged && figureText}
       </Column>
-      <Text variant="smallFigure" maxFontSizeMultiplier={1.4}>
-        {figure}
-      </Text>
+      {!isTextEnlarged && figureText}
     </Row>
   );
 }
