@@ -37,9 +37,11 @@ const test = screenshotTest.extend<{ player: Player }>({
         await pressButton(t('common.start'));
       },
       async startLibraryWorkout(workoutId) {
-        const name = getLibraryWorkout(workoutId).name[language];
+        const workout = getLibraryWorkout(workoutId);
+        const name = workout.name[language];
         await openApp();
         await pressButton(t('workout.browseLibrary'));
+        await page.getByRole('radio', { name: t(`workout.types.${workout.content.type}`) }).click();
         await pressButton(name);
         frozenClock = await page.evaluateHandle(freezeTime);
         await pressButton(t('common.startWorkout', { name }));

@@ -22,7 +22,7 @@ interface CueDispatcherOptions {
 }
 
 /** Decides which cues to play, so that none is repeated and none that was missed is replayed. */
-export interface CueDispatcher {
+interface CueDispatcher {
   /** Returns when the next cue of the segment is due, or null if there is none. */
   playDueCues(state: PlayerState, actionType: PlayerAction['type']): number | null;
 }

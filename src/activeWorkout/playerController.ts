@@ -16,7 +16,7 @@ import type { Services, Unsubscribe } from '@/services/services';
 import { createWorkoutRunner, type WorkoutRunner } from './workoutRunner';
 
 /** A fault that the user should know about, although the workout continues. */
-export type PlayerWarning = 'voiceUnavailable' | 'recoveryUnavailable';
+type PlayerWarning = 'voiceUnavailable' | 'recoveryUnavailable';
 
 interface PlayerControllerOptions {
   services: Services;

@@ -19,7 +19,8 @@ export function useStartWorkout(): (request: StartWorkoutRequest) => void {
   return useCallback(
     ({ definition, templateId, planEntryId }) => {
       controller.startWorkout({ definition, templateId, planEntryId: planEntryId ?? null });
-      navigation.navigate('Player');
+      // Rendering the player within the press event would delay the start cue.
+      requestAnimationFrame(() => navigation.navigate('Player'));
     },
     [controller, navigation],
   );

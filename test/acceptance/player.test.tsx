@@ -11,11 +11,12 @@ import {
 } from '@test/support/playerActions';
 import { buildStrength } from '@test/support/playerSteps';
 import { openTemplateList, selectMenuAction } from '@test/support/templateActions';
-import { openTab, pressButton } from '@test/support/userActions';
+import { openTab, pressButton, waitUntilIdle } from '@test/support/userActions';
 
 async function openHistory() {
   await openTab('Coach');
-  await pressButton('History');
+  fireEvent.press(screen.getByLabelText('History'));
+  await waitUntilIdle();
 }
 
 test('a run announces the next interval 5 s before each transition', async () => {

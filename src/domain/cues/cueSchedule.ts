@@ -23,7 +23,7 @@ const minDurationForSeparateNextMs = 8000;
 const minGapAfterSideSwitchMs = 2000;
 const countdownNumbers = [3, 2, 1];
 
-export interface CueOptions {
+interface CueOptions {
   isCountdownEnabled: boolean;
   /** "Next" was spoken in full for the current segment. */
   wasAnnounced: boolean;

@@ -6,7 +6,7 @@ import type { Segment } from '../template/segment';
 const minRestSecToNameExercise = 20;
 
 /** A segment with its neighbours, which determine what is worth saying about it. */
-export interface SegmentContext {
+interface SegmentContext {
   segment: Segment;
   previous: Segment | null;
   beforePrevious: Segment | null;

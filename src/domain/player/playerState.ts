@@ -6,13 +6,13 @@ import type { TemplateDefinition } from '../template/template';
 export const getReadyIndex = -1;
 
 /** `finished` shows the summary, and `closed` follows Save or Discard. */
-export type PlayerStatus = 'running' | 'paused' | 'finished' | 'closed';
+type PlayerStatus = 'running' | 'paused' | 'finished' | 'closed';
 
 export const adjustableTargets = ['repCount', 'weightKg', 'speedKmh', 'inclinePct'] as const;
 export type AdjustableTarget = (typeof adjustableTargets)[number];
 
 /** `repCount` applies to one set. The other targets also apply to the item's later segments. */
-export interface Adjustment {
+interface Adjustment {
   segmentIndex: number;
   target: AdjustableTarget;
   value: number;

@@ -34,7 +34,7 @@ export type PlayerAction =
   | { type: 'editSummary'; changes: Partial<SummaryInput> }
   | { type: 'close' };
 
-export type PlayerEvent = PlayerAction & { nowMs: number };
+type PlayerEvent = PlayerAction & { nowMs: number };
 
 /** True while a tap is probably the second half of a double tap on Done. */
 export function isWithinDoneDoubleTap(state: PlayerState): boolean {

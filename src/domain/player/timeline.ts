@@ -4,7 +4,7 @@ import type { Segment } from '../template/segment';
 import type { TemplateDefinition } from '../template/template';
 
 /** The workout as planned, without the user's adjustments. */
-export interface Timeline {
+interface Timeline {
   segments: Segment[];
   startOffsetsMs: number[];
   durationMs: number;

@@ -3,11 +3,14 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps } from '@/ui/Text';
 import { getFigureStyle } from '@/ui/tokens';
 
-/** The player cannot scroll, so its text scales less than the text of other screens. */
-const maxPlayerFontScale = 1.25;
+import { usePlayerMetrics } from './layout/usePlayerMetrics';
 
+const maxPortraitFontScale = 1.25;
+
+/** The player cannot scroll. Its text grows only in portrait, where the ring or demo can shrink. */
 export function PlayerText(props: TextProps): ReactElement {
-  return <Text maxFontSizeMultiplier={maxPlayerFontScale} {...props} />;
+  const { isLandscape } = usePlayerMetrics();
+  return <Text maxFontSizeMultiplier={isLandscape ? 1 : maxPortraitFontScale} {...props} />;
 }
 
 /** A number that is sized to the available space and therefore ignores the font scale. */

@@ -10,7 +10,9 @@ import { useLanguage } from '@/i18n/useLanguage';
 
 interface SegmentFormatters {
   formatName: (segment: Segment) => string;
-  /** "Set 2 of 3"; null for a rest or a segment that does not repeat. */
+  /** "Round 2 of 8" and "Set 1 of 3"; empty for a rest or a segment that does not repeat. */
+  listPositions: (segment: Segment) => string[];
+  /** The positions on one line, or null without any. */
   formatPosition: (segment: Segment) => string | null;
   /** "12 reps · 7.5 kg" or "1:00 · 6.0 km/h · 0%". */
   formatTargets: (segment: Segment) => string;
@@ -29,17 +31,20 @@ export function useSegmentFormatters(): SegmentFormatters {
     return t(`player.positions.${unit}`, { ordinal: position.index + 1, total: position.count });
   }
 
+  function listPositions({ kind, set, round }: Segment): string[] {
+    if (kind === 'rest') return [];
+    const roundText = formatOrdinal(set === null ? 'interval' : 'round', round);
+    return [roundText, formatOrdinal('set', set)].filter((text) => text !== null);
+  }
+
   return {
     formatName: ({ exerciseId, kind }) =>
       exerciseId === null
         ? t(`workout.segmentKinds.${kind}`)
         : getExercise(exerciseId).name[language],
 
-    formatPosition: ({ kind, set, round }) => {
-      if (kind === 'rest') return null;
-      const roundText = formatOrdinal(set === null ? 'interval' : 'round', round);
-      return joinDetails(roundText, formatOrdinal('set', set)) || null;
-    },
+    listPositions,
+    formatPosition: (segment) => joinDetails(...listPositions(segment)) || null,
 
     formatTargets: (segment) => {
       const { repCount, durationSec, weightKg, speedKmh, inclinePct, cadenceRpm } = segment;

@@ -41,7 +41,6 @@ export const player = {
     changeSpeed: 'Change speed',
     changeIncline: 'Change incline',
     changeWeight: 'Change weight',
-    addWeight: 'Add weight',
     correctSet: 'Correct last set',
     unlock: 'Hold to unlock',
     confirm: 'OK',

@@ -47,7 +47,7 @@ function WeightButton({ weightKg }: Pick<Segment, 'weightKg'>): ReactElement {
   return (
     <>
       <PillButton
-        title={weightKg === null ? t('player.controls.addWeight') : formatWeight(weightKg)}
+        title={weightKg === null ? t('workout.measures.weight') : formatWeight(weightKg)}
         label={t('player.controls.changeWeight')}
         icon={Dumbbell}
         onPress={() => setIsSheetOpen(true)}

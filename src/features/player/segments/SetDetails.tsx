@@ -65,9 +65,8 @@ function RepStepper({ repCount }: { repCount: number }): ReactElement {
 
 export function SetDetails({ segment, exerciseId }: SetDetailsProps): ReactElement {
   const { isCompact } = usePlayerMetrics();
-  const { formatName, formatPosition } = useSegmentFormatters();
+  const { formatName, listPositions } = useSegmentFormatters();
   const { repCount, round } = segment;
-  const position = formatPosition(segment);
   return (
     <Row gap="sm">
       <Column flex={1}>
@@ -78,11 +77,11 @@ export function SetDetails({ segment, exerciseId }: SetDetailsProps): ReactEleme
         >
           {formatName(segment)}
         </PlayerText>
-        {position !== null && (
-          <PlayerText variant={isCompact ? 'label' : 'rowTitle'} color="textMuted">
+        {listPositions(segment).map((position) => (
+          <PlayerText key={position} variant={isCompact ? 'label' : 'rowTitle'} color="textMuted">
             {position}
           </PlayerText>
-        )}
+        ))}
         {repCount !== null && <SegmentTimer size={isCompact ? 32 : 48} />}
       </Column>
       <Column align="center" gap={isCompact ? undefined : 'xs'}>

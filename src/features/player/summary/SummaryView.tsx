@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { usePlayerController } from '@/activeWorkout/PlayerControllerProvider';
 import { usePlayerState } from '@/activeWorkout/useActiveWorkout';
 import { createSessionRecord } from '@/domain/player/sessionRecord';
-import { formatDuration } from '@/domain/units/duration';
 import { Button } from '@/ui/Button';
 import { ConfirmationSheet } from '@/ui/ConfirmationSheet';
 import { Column } from '@/ui/Flex';
@@ -18,7 +17,7 @@ import { SummaryHeader } from './SummaryHeader';
 function TooShortSummary({ onDiscard }: { onDiscard: () => void }): ReactElement {
   const { t } = useTranslation();
   const state = usePlayerState();
-  const duration = formatDuration(Math.floor(state.activeMs / 1000));
+  const duration = t('workout.seconds', { count: Math.floor(state.activeMs / 1000) });
   return (
     <>
       <ScreenScrollView>
