@@ -6,6 +6,7 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CoachHomeScreen } from '@/features/coach/CoachHomeScreen';
@@ -13,21 +14,26 @@ import { HistoryScreen } from '@/features/history/HistoryScreen';
 import { CalendarScreen } from '@/features/plan/CalendarScreen';
 import type { CoachStackParamList, TabParamList } from '@/routes';
 import { Icon } from '@/ui/Icon';
-import { useColors } from '@/ui/theme';
-import { typography } from '@/ui/tokens';
+import { Text } from '@/ui/Text';
+import { typography, type ColorName } from '@/ui/tokens';
 
 import { WorkoutTab } from './WorkoutTab';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 const CoachStack = createNativeStackNavigator<CoachStackParamList>();
 
-const tabBarHeight = 56;
+const tabBarHeightWithoutLabel = 40;
+const maxLabelScale = 1.5;
 
 const iconsByTab: Record<keyof TabParamList, LucideIcon> = {
   Plan: CalendarDays,
   Coach: Timer,
   Workout: Dumbbell,
 };
+
+function getTabColor(isFocused: boolean): ColorName {
+  return isFocused ? 'accentText' : 'textMuted';
+}
 
 function CoachTab(): ReactElement {
   return (
@@ -40,8 +46,9 @@ function CoachTab(): ReactElement {
 
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  const labelScale = Math.min(useWindowDimensions().fontScale, maxLabelScale);
+  const tabBarHeight = tabBarHeightWithoutLabel + typography.caption.lineHeight * labelScale;
   return (
     <Tab.Navigator
       initialRouteName="Coach"
@@ -51,15 +58,19 @@ export function TabNavigator(): ReactElement {
         title: t(`common.tabs.${route.name}`),
         // The default iOS label appends an English "tab, 1 of 3" in every language.
         tabBarAccessibilityLabel: t(`common.tabs.${route.name}`),
-        tabBarInactiveTintColor: colors.textMuted,
-        tabBarLabelStyle: typography.caption,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabel: ({ focused, children }) => (
+          <Text
+            variant="caption"
+            color={getTabColor(focused)}
+            maxFontSizeMultiplier={maxLabelScale}
+          >
+            {children}
+          </Text>
+        ),
         tabBarStyle: { height: tabBarHeight + bottom },
         tabBarIcon: ({ focused }) => (
-          <Icon
-            icon={iconsByTab[route.name]}
-            size={24}
-            color={focused ? 'accentText' : 'textMuted'}
-          />
+          <Icon icon={iconsByTab[route.name]} size={24} color={getTabColor(focused)} />
         ),
       })}
     >

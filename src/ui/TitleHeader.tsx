@@ -17,7 +17,7 @@ export function TitleHeader({ title, overline, actions }: TitleHeaderProps): Rea
     <Row gap="sm" style={styles.header}>
       <Column flex={1}>
         {overline !== undefined && (
-          <Text variant="label" color="textMuted">
+          <Text variant="label" color="textMuted" maxFontSizeMultiplier={1.5}>
             {overline}
           </Text>
         )}
