@@ -35,7 +35,13 @@ export function RootNavigator(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait_up' }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="DayDetail" component={DayDetailScreen} />
-      <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} options={formOptions} />
+      <Stack.Screen
+        name="TemplateEditor"
+        component={TemplateEditorScreen}
+        options={formOptions}
+        // An open editor would otherwise receive the new templateId and save its form over it.
+        getId={({ params }) => params.templateId ?? 'new'}
+      />
       <Stack.Screen name="ExerciseDetail" component={ExerciseDetailScreen} />
       <Stack.Screen name="WorkoutLibrary" component={WorkoutLibraryScreen} />
       <Stack.Screen name="LibraryWorkoutDetail" component={LibraryWorkoutDetailScreen} />

@@ -7,8 +7,13 @@ import {
   defaultRunIntervals,
 } from '@/domain/template/defaults';
 import { legsTemplate } from '@dev/scenarios/sampleTemplates';
-import { openNewTemplate, openStoredTemplate, saveTemplate } from '@test/support/templateActions';
-import { enterText, pressButton, waitUntilIdle } from '@test/support/userActions';
+import {
+  openNewTemplate,
+  openStoredTemplate,
+  openTemplateList,
+  saveTemplate,
+} from '@test/support/templateActions';
+import { enterText, pressButton, selectOption, waitUntilIdle } from '@test/support/userActions';
 
 test.each([
   ['Strength', 'Strength workout'],
@@ -69,6 +74,22 @@ test('a failed save can be retried with the same input', async () => {
   services.sqlite.setWritesFailing(false);
 
   expect(await saveTemplate(database)).toMatchObject({ roundCount: 12 });
+});
+
+test('a template that opens while another is being edited keeps its own content', async () => {
+  const { database } = await openTemplateList({ templates: [legsTemplate] });
+  await selectOption('Exercises');
+  await pressButton('Lunges');
+  await pressButton('Add to a template');
+  await pressButton('Legs');
+  await pressButton('Add to a template');
+  await pressButton('New template');
+
+  // The action of the "Added to Legs" toast, which is still on screen.
+  await pressButton('Edit');
+  await pressButton('Save');
+
+  expect(await listTemplates(database)).toMatchObject([{ definition: { name: 'Legs' } }]);
 });
 
 describe('closing', () => {
