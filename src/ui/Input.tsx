@@ -1,6 +1,6 @@
-import { use, useState, type ReactElement, type Ref } from 'react';
+import { use, useRef, useState, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { ColorSchemeContext, useColors } from './theme';
 import { maxFontScale } from './tokens';
@@ -10,13 +10,16 @@ export interface InputProps extends TextInputProps {
   label: string;
   /** Marks the input as invalid: its text turns red and screen readers read the message. */
   errorMessage?: string;
-  ref?: Ref<TextInput>;
+  ref?: RefObject<TextInput | null>;
 }
 
 /** The unframed text input on which all fields are built. */
 export function Input({
   label,
   errorMessage,
+  ref,
+  value,
+  selectTextOnFocus = true,
   style,
   onFocus,
   onBlur,
@@ -25,8 +28,22 @@ export function Input({
   const colors = useColors();
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
+  const fallbackRef = useRef<TextInput>(null);
+  const inputRef = ref ?? fallbackRef;
+  // Android applies selectTextOnFocus again when a focused input is laid out. An input that
+  // resizes with its text would lose its first typed digit to the second.
+  const wouldReselectText = Platform.OS === 'android' && (isFocused || value === '');
+
+  // iOS applies selectTextOnFocus only in focus(), which a tap on the text itself can bypass.
+  function selectValueOnIos(): void {
+    if (Platform.OS !== 'ios' || !selectTextOnFocus || value === undefined) return;
+    inputRef.current?.setSelection(0, value.length);
+  }
+
   return (
     <TextInput
+      ref={inputRef}
+      value={value}
       aria-label={label}
       accessibilityHint={errorMessage}
       // iOS number pads have no return key; these two props add a localized button above them.
@@ -35,11 +52,10 @@ export function Input({
       keyboardAppearance={use(ColorSchemeContext)}
       maxFontSizeMultiplier={maxFontScale}
       placeholderTextColor={colors.textMuted}
-      // Android also selects everything when a focused input with this prop is laid out. An input
-      // that resizes with its text would lose its first typed digit to the second.
-      selectTextOnFocus={!isFocused && inputProps.value !== ''}
+      selectTextOnFocus={selectTextOnFocus && !wouldReselectText}
       onFocus={(event) => {
         setIsFocused(true);
+        selectValueOnIos();
         onFocus?.(event);
       }}
       onBlur={(event) => {

@@ -1,21 +1,53 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { DurationText } from '@/domain/units/duration';
 
 import { FieldFrame, useFieldFocus } from './FieldFrame';
-import { getFigureWidth, getMinFieldWidth, unitGap, useFieldMetrics } from './fieldMetrics';
+import {
+  caretWidth,
+  getFigureWidth,
+  getMinFieldWidth,
+  unitGap,
+  useFieldMetrics,
+} from './fieldMetrics';
 import { Row } from './Flex';
 import { Input, type InputProps } from './Input';
 import { Text } from './Text';
 import { typography } from './tokens';
 
+/**
+ * Holds typed text until `value` follows. In a sheet, `value` arrives one commit late, and
+ * TextInput would restore the previous text in between, which moves the caret on Android.
+ */
+function useDisplayedText(value: string): [string, (text: string) => void] {
+  const [state, setState] = useState({ value, text: value });
+  if (state.value !== value) setState({ value, text: value });
+  return [state.text, (text) => setState({ value, text })];
+}
+
 /** As wide as its text, so that the unit or colon directly follows the number. */
-export function FigureInput({ value = '', style, ...inputProps }: InputProps): ReactElement {
+export function FigureInput({
+  value = '',
+  onChangeText,
+  style,
+  ...inputProps
+}: InputProps): ReactElement {
   const metrics = useFieldMetrics();
-  const sizeStyle = { fontSize: metrics.figureFontSize, width: getFigureWidth(value, metrics) };
-  return <Input value={value} style={[styles.input, sizeStyle, style]} {...inputProps} />;
+  const [text, setText] = useDisplayedText(value);
+  const sizeStyle = { fontSize: metrics.figureFontSize, width: getFigureWidth(text, metrics) };
+  return (
+    <Input
+      value={text}
+      onChangeText={(typedText) => {
+        setText(typedText);
+        onChangeText?.(typedText);
+      }}
+      style={[styles.input, sizeStyle, style]}
+      {...inputProps}
+    />
+  );
 }
 
 interface FieldProps<Value> {
@@ -113,7 +145,7 @@ export function DurationField({
         <Text
           variant="figure"
           color={errorMessage === undefined ? 'text' : 'danger'}
-          style={{ fontSize: metrics.figureFontSize }}
+          style={[styles.colon, { fontSize: metrics.figureFontSize }]}
           aria-hidden
         >
           :
@@ -144,5 +176,6 @@ export function FieldRow({ children }: PropsWithChildren): ReactElement {
 const styles = StyleSheet.create({
   input: { ...typography.figure, lineHeight: undefined, minHeight: 32, flexShrink: 1 },
   valueWithUnit: { gap: unitGap },
-  secondsInput: { flexGrow: 1, marginLeft: 1 },
+  colon: { marginLeft: -caretWidth, marginRight: 1 },
+  secondsInput: { flexGrow: 1 },
 });

@@ -6,7 +6,7 @@ import { maxFontScale } from './tokens';
 const digitWidthEm = 0.48;
 const separatorWidthEm = 0.22;
 const unitLetterWidthEm = 0.6;
-const caretWidth = 2;
+export const caretWidth = 2;
 export const unitGap = 2;
 /** Longer text scrolls inside the input instead of widening the field. */
 const maxVisibleLength = 6;
@@ -15,6 +15,8 @@ const regularSizes = { figureFontSize: 26, unitFontSize: 14, padding: 8, minWidt
 const compactSizes = { figureFontSize: 22, unitFontSize: 12, padding: 5, minWidth: 48 };
 /** Below this, three regular fields in a card cannot hold "12.0 km/h". */
 const minRegularWindowWidth = 375;
+/** The narrowest window in which three fields hold their titles at a font scale of 1. */
+const minSingleRowWindowWidth = 320;
 
 interface FieldMetrics {
   figureFontSize: number;
@@ -32,7 +34,8 @@ export function useFieldMetrics(): FieldMetrics {
     window.width < minRegularWindowWidth ? compactSizes : regularSizes;
   // A common basis gives the fields of a row equal widths. Enlarged text gets a wider one, so
   // that the row wraps before a title breaks.
-  const flexBasis = minWidth * (fontScale > 1 ? fontScale * 1.4 : 1);
+  const fitsSingleRow = window.width / fontScale >= minSingleRowWindowWidth;
+  const flexBasis = fitsSingleRow ? minWidth : minWidth * fontScale * 1.4;
   const frameStyle = { flexGrow: 1, flexBasis, paddingHorizontal: padding };
   const frameInset = 2 * (padding + fieldBorderWidth);
   return { figureFontSize, unitFontSize, fontScale, frameInset, frameStyle };

@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { format } from 'node:util';
+import { TextInput } from 'react-native';
 import { toast } from 'sonner-native';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -14,6 +15,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
 }));
+
+// React Native's TextInput mock omits this method.
+TextInput.prototype.setSelection = jest.fn();
 
 // The test renderer gives views no native tag, so every sortable list would log this warning.
 const missingScrollTagWarning = 'animatedRef is not initialized in useScrollOffset';
