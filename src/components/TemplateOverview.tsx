@@ -16,11 +16,16 @@ import { WorkoutProfile } from './WorkoutProfile';
 
 const thumbnailSize = 56;
 
+interface ThumbnailRowProps {
+  exerciseIds: ExerciseId[];
+  rightInset: number;
+}
+
 /** Fills one line of a full-width card. The last tile counts the exercises that do not fit. */
-function ThumbnailRow({ exerciseIds }: { exerciseIds: ExerciseId[] }): ReactElement {
+function ThumbnailRow({ exerciseIds, rightInset }: ThumbnailRowProps): ReactElement {
   const styles = useStyles();
   const screenWidth = Math.min(useWindowDimensions().width, maxContentWidth);
-  const rowWidth = screenWidth - 2 * (screenMargin + spacing.lg);
+  const rowWidth = screenWidth - 2 * (screenMargin + spacing.lg) - rightInset;
   const maxTileCount = Math.floor((rowWidth + spacing.sm) / (thumbnailSize + spacing.sm));
   const visibleIds =
     exerciseIds.length > maxTileCount ? exerciseIds.slice(0, maxTileCount - 1) : exerciseIds;
@@ -45,10 +50,16 @@ interface TemplateOverviewProps {
   definition: TemplateDefinition;
   /** Shown at the end of the title row. */
   trailing?: ReactNode;
+  /** Left free beside the thumbnails or profile, for a button that overlays the card. */
+  previewRightInset?: number;
 }
 
 /** The non-interactive body of a template card. */
-export function TemplateOverview({ definition, trailing }: TemplateOverviewProps): ReactElement {
+export function TemplateOverview({
+  definition,
+  trailing,
+  previewRightInset = 0,
+}: TemplateOverviewProps): ReactElement {
   const { segments, typeName, durationText, detailText } = useTemplateSummary(definition);
   // No-break spaces make a narrow card wrap before "4 exercises" rather than inside it.
   const subtitle = joinDetails(typeName, durationText, detailText.replaceAll(' ', '\u00A0'));
@@ -66,9 +77,11 @@ export function TemplateOverview({ definition, trailing }: TemplateOverviewProps
         {trailing}
       </Row>
       {exerciseIds.length > 0 ? (
-        <ThumbnailRow exerciseIds={exerciseIds} />
+        <ThumbnailRow exerciseIds={exerciseIds} rightInset={previewRightInset} />
       ) : (
-        <WorkoutProfile segments={segments} height={36} />
+        <Column style={{ marginRight: previewRightInset }}>
+          <WorkoutProfile segments={segments} height={44} />
+        </Column>
       )}
     </Column>
   );

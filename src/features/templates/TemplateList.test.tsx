@@ -58,6 +58,14 @@ test('renders only some of 200 templates', async () => {
   expect(screen.getAllByText('Legs').length).toBeLessThan(40);
 });
 
+test('starts a template with one tap on its card', async () => {
+  await openTemplateList({ templates: [legsTemplate] });
+
+  await pressButton('Start Legs');
+
+  expect(await screen.findByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+});
+
 test('starts a template from its menu', async () => {
   await openTemplateList({ templates: [legsTemplate] });
 

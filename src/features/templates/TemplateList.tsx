@@ -14,7 +14,7 @@ import { useTemplateActions } from './list/useTemplateActions';
 
 function LoadedTemplateList({ templates }: { templates: Template[] }): ReactElement {
   const { t } = useTranslation();
-  const { editTemplate, openMenu, sheet } = useTemplateActions(templates);
+  const { editTemplate, startTemplate, openMenu, sheet } = useTemplateActions(templates);
   const [typeFilter, setTypeFilter] = useState<TemplateType | null>(null);
   const matchingTemplates = useMemo(
     () =>
@@ -54,6 +54,7 @@ function LoadedTemplateList({ templates }: { templates: Template[] }): ReactElem
           key={`${typeFilter}-${creationCount}`}
           templates={matchingTemplates}
           onPress={editTemplate}
+          onStart={startTemplate}
           onOpenMenu={openMenu}
         />
       )}

@@ -1,4 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Play from 'lucide-react-native/icons/play';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,18 +9,20 @@ import { useTemplateSummary } from '@/components/useTemplateSummary';
 import type { Template } from '@/domain/template/template';
 import { TouchableCard } from '@/ui/Card';
 import { IconButton } from '@/ui/IconButton';
-import { spacing } from '@/ui/tokens';
+import { minTouchSize, spacing } from '@/ui/tokens';
 
 interface TemplateCardProps {
   template: Template;
   onPress: (template: Template) => void;
+  onStart: (template: Template) => void;
   onOpenMenu: (template: Template) => void;
 }
 
-/** The menu button overlays the card, because a screen reader cannot reach a nested control. */
+/** The buttons overlay the card, because a screen reader cannot reach a nested control. */
 export const TemplateCard = memo(function TemplateCard({
   template,
   onPress,
+  onStart,
   onOpenMenu,
 }: TemplateCardProps): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +35,11 @@ export const TemplateCard = memo(function TemplateCard({
         accessibilityHint={subtitle}
         onPress={() => onPress(template)}
       >
-        <TemplateOverview definition={definition} trailing={<View style={styles.menuSpacer} />} />
+        <TemplateOverview
+          definition={definition}
+          trailing={<View style={styles.menuSpacer} />}
+          previewRightInset={minTouchSize + spacing.lg}
+        />
       </TouchableCard>
       <IconButton
         icon={Ellipsis}
@@ -41,6 +48,13 @@ export const TemplateCard = memo(function TemplateCard({
         onPress={() => onOpenMenu(template)}
         style={styles.menuButton}
       />
+      <IconButton
+        icon={Play}
+        isIconFilled
+        label={t('common.startWorkout', { name: definition.name })}
+        onPress={() => onStart(template)}
+        style={styles.startButton}
+      />
     </View>
   );
 });
@@ -48,4 +62,5 @@ export const TemplateCard = memo(function TemplateCard({
 const styles = StyleSheet.create({
   menuSpacer: { width: spacing.md },
   menuButton: { position: 'absolute', top: 18, right: spacing.xs },
+  startButton: { position: 'absolute', right: spacing.md, bottom: spacing.lg },
 });

@@ -18,14 +18,14 @@ function isProgramGroup(row: TemplateRow): row is ProgramGroup {
 interface TemplateRowsProps {
   templates: Template[];
   onPress: (template: Template) => void;
+  onStart: (template: Template) => void;
   onOpenMenu: (template: Template) => void;
 }
 
 /** The user's own templates, then one row per program that expands to the program's templates. */
 export const TemplateRows = memo(function TemplateRows({
   templates,
-  onPress,
-  onOpenMenu,
+  ...cardHandlers
 }: TemplateRowsProps): ReactElement {
   const { ownTemplates, programGroups } = useTemplateGroups(templates);
   const [expandedEnrollmentId, setExpandedEnrollmentId] = useState<string | null>(null);
@@ -48,7 +48,7 @@ export const TemplateRows = memo(function TemplateRows({
     }
     return (
       <View style={[styles.row, row.enrollmentId !== null && styles.indentedRow]}>
-        <TemplateCard template={row} onPress={onPress} onOpenMenu={onOpenMenu} />
+        <TemplateCard template={row} {...cardHandlers} />
       </View>
     );
   }

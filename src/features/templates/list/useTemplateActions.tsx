@@ -17,6 +17,7 @@ import { DeleteTemplateSheet } from './DeleteTemplateSheet';
 
 interface TemplateActions {
   editTemplate: (template: Template) => void;
+  startTemplate: (template: Template) => void;
   openMenu: (template: Template) => void;
   /** The open menu or confirmation. */
   sheet: ReactElement | null;
@@ -37,6 +38,11 @@ export function useTemplateActions(templates: readonly Template[]): TemplateActi
     [navigation],
   );
 
+  const startTemplate = useCallback(
+    ({ id, definition }: Template) => startWorkout({ definition, templateId: id }),
+    [startWorkout],
+  );
+
   function duplicateTemplate({ definition }: Template): void {
     const name = createUniqueName(templates, definition.name, ` ${t('templates.copySuffix')}`);
     creation.mutate(
@@ -50,13 +56,8 @@ export function useTemplateActions(templates: readonly Template[]): TemplateActi
   }
 
   function getMenuActions(template: Template): SheetAction[] {
-    const { id: templateId, definition } = template;
     return [
-      {
-        title: t('common.start'),
-        icon: Play,
-        onPress: () => startWorkout({ definition, templateId }),
-      },
+      { title: t('common.start'), icon: Play, onPress: () => startTemplate(template) },
       { title: t('common.edit'), icon: Pencil, onPress: () => editTemplate(template) },
       { title: t('templates.duplicate'), icon: Copy, onPress: () => duplicateTemplate(template) },
       {
@@ -88,5 +89,5 @@ export function useTemplateActions(templates: readonly Template[]): TemplateActi
     );
   }
 
-  return { editTemplate, openMenu: setMenuTemplate, sheet: renderSheet() };
+  return { editTemplate, startTemplate, openMenu: setMenuTemplate, sheet: renderSheet() };
 }

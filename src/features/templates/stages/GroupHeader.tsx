@@ -7,7 +7,7 @@ import { Column, Row } from '@/ui/Flex';
 import { FigureInput } from '@/ui/NumberField';
 import { Stepper } from '@/ui/Stepper';
 import { Text } from '@/ui/Text';
-import { minTouchSize } from '@/ui/tokens';
+import { minTouchSize, spacing } from '@/ui/tokens';
 
 import { ItemControls } from '../editor/ItemControls';
 import type { GroupValues, StagesValues } from '../form/formValues';
@@ -74,6 +74,6 @@ export function GroupHeader({
 }
 
 const styles = StyleSheet.create({
-  title: { minHeight: minTouchSize },
+  title: { minHeight: minTouchSize, marginRight: spacing.sm },
   repeatInput: { minWidth: 20, maxWidth: 56, minHeight: minTouchSize, textAlign: 'center' },
 });

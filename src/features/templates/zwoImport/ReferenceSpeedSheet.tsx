@@ -105,4 +105,4 @@ export function ReferenceSpeedSheet({
 }
 
 // The height of the preview, so that the field does not move when an error replaces it.
-const styles = StyleSheet.create({ result: { minHeight: 109 } });
+const styles = StyleSheet.create({ result: { minHeight: 117 } });
