@@ -50,6 +50,12 @@ test('derives marathon speed from a 5 km reference speed', () => {
   expect(importIntervals(stepsXml)).toMatchObject([{ speedKmh: 12 }, { speedKmh: 10.6 }]);
 });
 
+test('does not read an empty pace attribute as mile pace', () => {
+  const stepsXml = createSteadyXml(60, 1, 'pace="1"') + createSteadyXml(90, 1, 'pace=""');
+
+  expect(importIntervals(stepsXml)).toMatchObject([{ speedKmh: 12 }, { speedKmh: 12 }]);
+});
+
 test('turns a ramp into four rising speeds', () => {
   const intervals = importIntervals('<Ramp Duration="480" PowerLow="0.6" PowerHigh="1"/>');
 

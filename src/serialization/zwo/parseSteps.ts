@@ -106,7 +106,7 @@ function parseStep(element: StepElement): ZwoStep {
     kind: name === 'warmup' || name === 'cooldown' ? name : 'main',
     repeatCount: readRepeatCount(element),
     // Not validated, because cycling files carry arbitrary values in this attribute.
-    race: races[Number(element.attributes.pace)] ?? null,
+    race: races[Number.parseInt(element.attributes.pace ?? '', 10)] ?? null,
     phases,
   };
 }
