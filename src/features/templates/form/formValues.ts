@@ -3,8 +3,9 @@ import type { SetStateAction } from 'react';
 import type { ExerciseId, ExerciseMode } from '@/domain/exercise/exercise';
 import type { IntervalRole } from '@/domain/template/stage';
 import type { Effort } from '@/domain/template/template';
+import type { SpeedInput } from '@/domain/units/speedInput';
 
-import type { DurationInput, NumberInput, SpeedInput } from './inputs';
+import type { DurationInput, NumberInput } from './inputs';
 import type { KeyedItem } from './keyedItems';
 
 export interface ExerciseValues extends KeyedItem {

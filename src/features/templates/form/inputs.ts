@@ -1,8 +1,6 @@
 import { templateLimits } from '@/domain/template/limits';
-import type { DistanceUnit } from '@/domain/units/distance';
 import { formatDurationText, parseDurationSec, type DurationText } from '@/domain/units/duration';
 import { parseDecimal, parseInteger, type NumberRange } from '@/domain/units/numbers';
-import { formatSpeedValue, parseSpeedKmh } from '@/domain/units/speed';
 import { formatWeightValue, parseWeightKg, type WeightUnit } from '@/domain/units/weight';
 
 // An input is the stored number until the user edits the field, and the typed text from then on.
@@ -11,8 +9,6 @@ import { formatWeightValue, parseWeightKg, type WeightUnit } from '@/domain/unit
 
 export type NumberInput = number | string;
 export type DurationInput = number | DurationText;
-/** Typed text keeps its unit, because the unit can change while the editor is open. */
-export type SpeedInput = number | { text: string; unit: DistanceUnit };
 
 function isBlank(input: NumberInput): boolean {
   return String(input).trim() === '';
@@ -51,17 +47,4 @@ export function parseDurationInput(input: DurationInput): number {
 
 export function formatDurationInput(input: DurationInput): DurationText {
   return typeof input === 'number' ? formatDurationText(input) : input;
-}
-
-/** Text that was invalid in the unit it was typed in is read in `displayedUnit`. */
-export function parseSpeedInput(input: SpeedInput, displayedUnit: DistanceUnit): number {
-  if (typeof input === 'number') return input;
-  return parseSpeedKmh(input.text, input.unit) ?? parseSpeedKmh(input.text, displayedUnit) ?? NaN;
-}
-
-export function formatSpeedInput(input: SpeedInput, displayedUnit: DistanceUnit): string {
-  if (typeof input === 'number') return formatSpeedValue(input, displayedUnit);
-  const speedKmh = parseSpeedKmh(input.text, input.unit);
-  const needsConversion = speedKmh !== null && input.unit !== displayedUnit;
-  return needsConversion ? formatSpeedValue(speedKmh, displayedUnit) : input.text;
 }

@@ -10,6 +10,7 @@ import type {
   TemplateDefinition,
 } from '@/domain/template/template';
 import type { DistanceUnit } from '@/domain/units/distance';
+import { parseSpeedInput } from '@/domain/units/speedInput';
 import type { WeightUnit } from '@/domain/units/weight';
 
 import type {
@@ -26,7 +27,6 @@ import {
   parseDurationInput,
   parseInclineInput,
   parseIntegerInput,
-  parseSpeedInput,
   parseWeightInput,
 } from './inputs';
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useUnitFormatters } from '@/components/useUnitFormatters';
 import { defaultIntensityByKind } from '@/domain/template/compileTimeline';
 import { speedUnitSymbols } from '@/domain/units/speed';
+import { formatSpeedInput } from '@/domain/units/speedInput';
 import { useSettings } from '@/queries/settings';
 import { DurationField, FieldRow, NumberField } from '@/ui/NumberField';
 
@@ -10,7 +11,7 @@ import type { IntervalFieldsProps } from './intervalFieldsProps';
 import { IntervalLayout } from './IntervalLayout';
 import { FieldErrors } from '../editor/FieldErrors';
 import type { RunIntervalValues } from '../form/formValues';
-import { formatDurationInput, formatInclineInput, formatSpeedInput } from '../form/inputs';
+import { formatDurationInput, formatInclineInput } from '../form/inputs';
 import { parseRunInterval } from '../form/parseFormValues';
 import { useFieldTexts } from '../form/useFieldTexts';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { RunningDefinition } from '@/domain/template/template';
 import type { DistanceUnit } from '@/domain/units/distance';
-import { formatSpeedValue, parseSpeedKmh } from '@/domain/units/speed';
+import { formatSpeedInput, parseSpeedInput, type SpeedInput } from '@/domain/units/speedInput';
 import { formatSpeedRangeError } from '@/i18n/formatSpeedRangeError';
 import { createRunningDefinition } from '@/serialization/zwo/createRunningDefinition';
 import type { LengthUnit, ZwoWorkout } from '@/serialization/zwo/zwoWorkout';
@@ -11,9 +11,7 @@ import type { LengthUnit, ZwoWorkout } from '@/serialization/zwo/zwoWorkout';
 import { formatZwoProblem } from './formatZwoProblem';
 
 interface FormValues {
-  speedText: string;
-  /** The unit in which `speedText` was typed, so that toggling the unit loses no precision. */
-  typedUnit: DistanceUnit;
+  speed: SpeedInput;
   assumedLengthUnit: LengthUnit;
 }
 
@@ -23,7 +21,9 @@ interface Conversion {
   errorMessage?: string;
 }
 
-interface ReferenceSpeedForm extends Conversion, Omit<FormValues, 'typedUnit'> {
+interface ReferenceSpeedForm extends Conversion {
+  speedText: string;
+  assumedLengthUnit: LengthUnit;
   setSpeedText: (text: string) => void;
   setAssumedLengthUnit: (lengthUnit: LengthUnit) => void;
   submitForm: () => void;
@@ -39,13 +39,11 @@ export function useReferenceSpeedForm(
 ): ReferenceSpeedForm {
   const { t } = useTranslation();
 
-  function convertWorkout({ speedText, typedUnit, assumedLengthUnit }: FormValues): Conversion {
-    // Text that was out of range when it was typed can be valid after the unit is toggled.
-    const referenceSpeedKmh =
-      parseSpeedKmh(speedText, typedUnit) ?? parseSpeedKmh(speedText, distanceUnit);
-    if (referenceSpeedKmh === null) {
+  function convertWorkout({ speed, assumedLengthUnit }: FormValues): Conversion {
+    const referenceSpeedKmh = parseSpeedInput(speed, distanceUnit);
+    if (Number.isNaN(referenceSpeedKmh)) {
       const errorMessage = formatSpeedRangeError(distanceUnit, t);
-      return { referenceSpeedKmh, definition: null, errorMessage };
+      return { referenceSpeedKmh: null, definition: null, errorMessage };
     }
     const options = { referenceSpeedKmh, distanceUnit, assumedLengthUnit };
     const { value: definition, problem } = createRunningDefinition(workout, options);
@@ -55,8 +53,7 @@ export function useReferenceSpeedForm(
 
   const { values, setValues, submitForm } = useFormik<FormValues>({
     initialValues: {
-      speedText: defaultSpeedTexts[distanceUnit],
-      typedUnit: distanceUnit,
+      speed: { text: defaultSpeedTexts[distanceUnit], unit: distanceUnit },
       assumedLengthUnit: 'seconds',
     },
     onSubmit: (submittedValues) => {
@@ -68,12 +65,9 @@ export function useReferenceSpeedForm(
 
   return {
     ...conversion,
-    speedText:
-      conversion.referenceSpeedKmh === null || values.typedUnit === distanceUnit
-        ? values.speedText
-        : formatSpeedValue(conversion.referenceSpeedKmh, distanceUnit),
+    speedText: formatSpeedInput(values.speed, distanceUnit),
     assumedLengthUnit: values.assumedLengthUnit,
-    setSpeedText: (speedText) => setValues({ ...values, speedText, typedUnit: distanceUnit }),
+    setSpeedText: (text) => setValues({ ...values, speed: { text, unit: distanceUnit } }),
     setAssumedLengthUnit: (assumedLengthUnit) => setValues({ ...values, assumedLengthUnit }),
     submitForm,
   };
