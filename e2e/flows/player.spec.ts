@@ -45,13 +45,28 @@ test('the touch lock blocks taps until a long press', async ({ page, openApp, pr
   await openApp();
   await pressButton('Start Classic Tabata');
   await pressButton('Workout options');
-  await pressButton('Lock screen');
+  await pressButton('Touch lock');
   await expect(page.getByRole('dialog')).toBeHidden();
   await page.getByRole('button', { name: /^Next:/ }).click({ force: true });
   await page.getByRole('button', { name: 'Hold to unlock' }).click({ delay: 1500 });
 
   await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a double tap on the last Skip does not press Save', async ({
+  page,
+  openApp,
+  pressButton,
+}) => {
+  await openApp();
+  await pressButton('Start Classic Tabata');
+  await pressButton('Skip');
+  await page.clock.fastForward('03:31');
+  await page.getByRole('button', { name: 'Skip' }).dblclick({ delay: 50 });
+  await page.getByRole('radio', { name: '7' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Workout complete' })).toBeVisible();
 });
 
 test('the timer ring empties as time passes', async ({ page, openApp, pressButton }) => {

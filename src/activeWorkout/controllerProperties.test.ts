@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 
+import { selectSessions } from '@/database/sessionRows';
 import { languages } from '@/domain/language';
 import { advanceTime } from '@/domain/player/advanceTime';
+import { createSessionRecord } from '@/domain/player/sessionRecord';
+import { buildTemplate } from '@dev/scenarios/scenarioData';
 import { defaultNowMs } from '@test/support/fakeClock';
 import { definitionArbitrary, stepsArbitrary } from '@test/support/playerArbitraries';
 import { longestRun } from '@test/support/playerSteps';
@@ -62,6 +65,28 @@ test('a workout terminated after any event recovers with the same state', () =>
 
         expect(player.getState()).toEqual(expectedState);
       }
+    }),
+    parameters,
+  ));
+
+test('every workout that offers Save is stored as its summary shows it', () =>
+  fc.assert(
+    fc.asyncProperty(definitionArbitrary, stepsArbitrary, async (definition, steps) => {
+      const template = buildTemplate('template', definition);
+      const player = await createTestPlayer({ templates: [template] });
+      await player.playWorkout(definition, steps, template.id);
+      await player.applySteps([
+        { type: 'setLocked', isLocked: false },
+        'end',
+        { type: 'editSummary', changes: { shouldUpdateTemplate: true } },
+      ]);
+      const session = createSessionRecord(player.getState());
+      fc.pre(session !== null);
+      await player.controller.saveWorkout();
+
+      expect(await selectSessions(player.database, '')).toEqual([
+        { ...session, updatedAt: expect.any(Number) },
+      ]);
     }),
     parameters,
   ));

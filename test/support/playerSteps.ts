@@ -17,7 +17,7 @@ import { defaultNowMs } from './fakeClock';
 /** A number waits that many seconds, and a string is an action without a payload. */
 export type PlayerStep = number | PlayerAction['type'] | PlayerAction;
 
-export function toAction(step: Exclude<PlayerStep, number>) {
+export function convertToAction(step: Exclude<PlayerStep, number>) {
   return (typeof step === 'string' ? { type: step } : step) as PlayerAction;
 }
 
@@ -26,7 +26,7 @@ export function applySteps(initialState: PlayerState, steps: readonly PlayerStep
     const nowMs = state.updatedAtMs;
     return typeof step === 'number'
       ? reducePlayer(state, { type: 'tick', nowMs: nowMs + Math.round(step * 1000) })
-      : reducePlayer(state, { ...toAction(step), nowMs });
+      : reducePlayer(state, { ...convertToAction(step), nowMs });
   }, initialState);
 }
 

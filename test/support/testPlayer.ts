@@ -4,7 +4,7 @@ import { getDefaultSettings } from '@/domain/settings/settings';
 import type { TemplateDefinition } from '@/domain/template/template';
 import { formatDuration } from '@/domain/units/duration';
 
-import { toAction, type PlayerStep } from './playerSteps';
+import { convertToAction, type PlayerStep } from './playerSteps';
 import { createTestDatabase, type TestDatabaseOptions } from './testDatabase';
 
 function formatOffset(offsetMs: number) {
@@ -43,7 +43,7 @@ export async function createTestPlayer(options: TestDatabaseOptions = {}) {
 
     async applySteps(steps: readonly PlayerStep[]) {
       for (const step of [0, ...steps]) {
-        if (typeof step !== 'number') controller.getRunner()!.dispatch(toAction(step));
+        if (typeof step !== 'number') controller.getRunner()!.dispatch(convertToAction(step));
         await clock.advanceBy(typeof step === 'number' ? Math.round(step * 1000) : 0);
       }
     },

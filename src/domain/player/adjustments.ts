@@ -1,6 +1,6 @@
 import { clearReachedRepCount, getActualRepCount, isSegmentCompleted } from './attempts';
 import type { AdjustableTarget, PlayerState } from './playerState';
-import { findCurrentSegment, findSegment } from './timeline';
+import { findCurrentSegment, findSegment, getTimeline } from './timeline';
 import { getExercise } from '../exercise/catalog';
 import { templateLimits } from '../template/limits';
 import type { Segment } from '../template/segment';
@@ -38,6 +38,13 @@ export function findCorrectableSet(state: PlayerState): Segment | null {
   if (!canAdjustTarget(segment, 'repCount') && !canAdjustTarget(segment, 'weightKg')) return null;
   if (segmentIndex === state.segmentIndex) return segment;
   return { ...segment, repCount: getActualRepCount(state, segmentIndex) };
+}
+
+/** The template's value of the target that `adjustTarget` would change now. */
+export function findPlannedValue(state: PlayerState, target: AdjustableTarget): number | null {
+  const segmentIndex = findAdjustableIndex(state);
+  if (segmentIndex === null) return null;
+  return getTimeline(state).segments[segmentIndex]?.[target] ?? null;
 }
 
 export function adjustTarget(

@@ -1,4 +1,4 @@
-import { getReadyIndex, type PlayerState, type TreadmillSpan } from './playerState';
+import { readyCountdownIndex, type PlayerState, type TreadmillSpan } from './playerState';
 import { getSegmentDurationMs } from './segmentTiming';
 import { findCurrentSegment, getTimeline } from './timeline';
 import { completeSegment } from './transitions';
@@ -26,7 +26,8 @@ function addSegmentTime(state: PlayerState, durationMs: number): PlayerState {
   if (durationMs === 0) return state;
   const updatedAtMs = state.updatedAtMs + durationMs;
   const segmentElapsedMs = state.segmentElapsedMs + durationMs;
-  if (state.segmentIndex === getReadyIndex) return { ...state, updatedAtMs, segmentElapsedMs };
+  if (state.segmentIndex === readyCountdownIndex)
+    return { ...state, updatedAtMs, segmentElapsedMs };
   return {
     ...state,
     updatedAtMs,

@@ -51,6 +51,18 @@ test('activeSec equals the time spent in segments', () => {
   );
 });
 
+test('the actualSec of the segments sums to activeSec', () => {
+  fc.assert(
+    fc.property(stateArbitrary, (state) => {
+      const session = createSessionRecord(applySteps(state, endSteps));
+      fc.pre(session !== null);
+
+      expect(sumBy(session.segments, (segment) => segment.actualSec)).toBe(session.activeSec);
+    }),
+    parameters,
+  );
+});
+
 test('a serialized and restored state behaves identically', () => {
   fc.assert(
     fc.property(stateArbitrary, stepsArbitrary, (state, steps) => {

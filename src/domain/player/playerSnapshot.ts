@@ -1,5 +1,5 @@
 import { advanceTime } from './advanceTime';
-import { getReadyIndex, type PlayerState } from './playerState';
+import { readyCountdownIndex, type PlayerState } from './playerState';
 import { getRepCounting, getSegmentDurationMs, getSideSwitchOffsetMs } from './segmentTiming';
 import { getTimeline } from './timeline';
 
@@ -20,7 +20,7 @@ export interface PlayerSnapshot {
 
 function getWorkoutRemainingMs(state: PlayerState): number {
   const { segments, startOffsetsMs, durationMs } = getTimeline(state);
-  if (state.segmentIndex === getReadyIndex) return durationMs;
+  if (state.segmentIndex === readyCountdownIndex) return durationMs;
   const estimateMs = (segments[state.segmentIndex]?.durationSec ?? 0) * 1000;
   const segmentRemainingMs = (getSegmentDurationMs(state) ?? estimateMs) - state.segmentElapsedMs;
   const laterSegmentsMs = durationMs - (startOffsetsMs[state.segmentIndex + 1] ?? durationMs);

@@ -3,7 +3,7 @@ import type { RepTempo } from '../settings/settings';
 import type { TemplateDefinition } from '../template/template';
 
 /** The `segmentIndex` of the countdown that precedes the timeline. */
-export const getReadyIndex = -1;
+export const readyCountdownIndex = -1;
 
 /** `finished` shows the summary, and `closed` follows Save or Discard. */
 type PlayerStatus = 'running' | 'paused' | 'finished' | 'closed';
@@ -102,7 +102,7 @@ export function createPlayerState(options: PlayerOptions, nowMs: number): Player
     status: 'running',
     hasReachedEnd: false,
     activeMs: 0,
-    segmentIndex: getReadyIndex,
+    segmentIndex: readyCountdownIndex,
     segmentElapsedMs: 0,
     attemptNumber: 0,
     wasStartedByDone: false,

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { adjustableTargets, getReadyIndex, type PlayerState } from './playerState';
+import { adjustableTargets, readyCountdownIndex, type PlayerState } from './playerState';
 import { getTimeline } from './timeline';
 import { perceivedEffortRange } from '../session/session';
 import { repTempos } from '../settings/settings';
 import { templateDefinitionSchema } from '../template/templateSchema';
 
-const index = z.number().int().nonnegative();
+const nonNegativeInteger = z.number().int().nonnegative();
 const durationMs = z.number().nonnegative();
 
 function hasValidSegmentIndexes(state: PlayerState): boolean {
@@ -32,21 +32,34 @@ export const playerStateSchema: z.ZodType<PlayerState> = z
     status: z.enum(['running', 'paused', 'finished']),
     hasReachedEnd: z.boolean(),
     activeMs: durationMs,
-    segmentIndex: z.number().int().min(getReadyIndex),
+    segmentIndex: z.number().int().min(readyCountdownIndex),
     segmentElapsedMs: durationMs,
-    attemptNumber: index,
+    attemptNumber: nonNegativeInteger,
     wasStartedByDone: z.boolean(),
     restExtensionMs: durationMs,
     countingOriginMs: z.number().nullable(),
-    fullAttemptRanges: z.array(z.object({ firstIndex: index, lastIndex: index })),
-    otherAttempts: z.array(z.object({ segmentIndex: index, durationMs, isCompleted: z.boolean() })),
+    fullAttemptRanges: z.array(
+      z.object({ firstIndex: nonNegativeInteger, lastIndex: nonNegativeInteger }),
+    ),
+    otherAttempts: z.array(
+      z.object({ segmentIndex: nonNegativeInteger, durationMs, isCompleted: z.boolean() }),
+    ),
     adjustedSpans: z.array(
-      z.object({ segmentIndex: index, durationMs, speedKmh: z.number(), inclinePct: z.number() }),
+      z.object({
+        segmentIndex: nonNegativeInteger,
+        durationMs,
+        speedKmh: z.number(),
+        inclinePct: z.number(),
+      }),
     ),
     adjustments: z.array(
-      z.object({ segmentIndex: index, target: z.enum(adjustableTargets), value: z.number() }),
+      z.object({
+        segmentIndex: nonNegativeInteger,
+        target: z.enum(adjustableTargets),
+        value: z.number(),
+      }),
     ),
-    reachedRepCounts: z.record(z.string(), index),
+    reachedRepCounts: z.record(z.string(), nonNegativeInteger),
     repTempo: z.enum(repTempos).nullable(),
     isMuted: z.boolean(),
     isLocked: z.boolean(),

@@ -7,7 +7,7 @@ import {
 } from '@test/support/playerSteps';
 
 import { getPlayerSnapshot } from './playerSnapshot';
-import { getReadyIndex, type PlayerState } from './playerState';
+import { readyCountdownIndex, type PlayerState } from './playerState';
 import { reducePlayer } from './reducePlayer';
 
 const tabata = buildTabata();
@@ -25,7 +25,7 @@ describe('get-ready', () => {
   test('lasts 10 s', () => {
     const state = applySteps(createGetReadyState(tabata), [9.999]);
 
-    expect(state.segmentIndex).toBe(getReadyIndex);
+    expect(state.segmentIndex).toBe(readyCountdownIndex);
     expect(applySteps(state, [0.001]).segmentIndex).toBe(0);
   });
 

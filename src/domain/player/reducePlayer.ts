@@ -2,7 +2,7 @@ import { adjustTarget } from './adjustments';
 import { advanceTime, catchUpTime } from './advanceTime';
 import { recordAttempt } from './attempts';
 import {
-  getReadyIndex,
+  readyCountdownIndex,
   isInProgress,
   type AdjustableTarget,
   type PlayerState,
@@ -15,7 +15,7 @@ import type { RepTempo } from '../settings/settings';
 
 export const restExtensionSec = 15;
 const previousSegmentWindowMs = 3000;
-const doubleTapWindowMs = 600;
+export const doubleTapWindowMs = 600;
 
 /** Ignored while the touch lock is on and after the workout has finished. */
 type WorkoutCommand =
@@ -52,7 +52,7 @@ function completeRepSet(state: PlayerState): PlayerState {
 
 function returnToPrevious(state: PlayerState): PlayerState {
   const { segmentIndex, segmentElapsedMs } = state;
-  if (segmentIndex === getReadyIndex) return state;
+  if (segmentIndex === readyCountdownIndex) return state;
   const shouldRestart = segmentIndex === 0 || segmentElapsedMs >= previousSegmentWindowMs;
   return startSegment(recordAttempt(state, false), shouldRestart ? segmentIndex : segmentIndex - 1);
 }

@@ -3,7 +3,7 @@ import { findCurrentSegment } from './timeline';
 import { getExercise } from '../exercise/catalog';
 import type { RepTempo } from '../settings/settings';
 
-const getReadyDurationMs = 10_000;
+const readyCountdownDurationMs = 10_000;
 
 const repDurationFactors: Record<RepTempo, number> = { slow: 1.25, normal: 1, fast: 0.8 };
 
@@ -32,7 +32,7 @@ export function getRepCounting(state: PlayerState): RepCounting | null {
 /** The length of the current segment, or null for a set that waits for Done. */
 export function getSegmentDurationMs(state: PlayerState): number | null {
   const segment = findCurrentSegment(state);
-  if (segment === null) return getReadyDurationMs;
+  if (segment === null) return readyCountdownDurationMs;
   if (segment.repCount === null) return segment.durationSec * 1000 + state.restExtensionMs;
   const counting = getRepCounting(state);
   if (counting === null) return null;

@@ -45,6 +45,18 @@ describe('times', () => {
     });
   });
 
+  test('the segments of a run ended at 7:20.6 sum to 7:20', () => {
+    const { segments } = recordSession(buildRun([{ durationSec: 300 }], 2), [440.6, 'end']);
+
+    expect(segments.map((segment) => segment.actualSec)).toEqual([300, 140]);
+  });
+
+  test('a segment that runs in full keeps its duration between skipped ones', () => {
+    const { segments } = recordSession(buildRun([{}], 3), [10.6, 'skip', 70.6, 'skip']);
+
+    expect(segments.map((segment) => segment.actualSec)).toEqual([10, 60, 11]);
+  });
+
   test('a pause before End is not part of the session', () => {
     expect(recordSession(tabata, [70, 'pause', 500, 'end']).endedAt).toBe(defaultNowMs + 70_000);
   });

@@ -27,16 +27,21 @@ interface SegmentLog {
   attempts: readonly Attempt[];
   adjustedSpans: readonly TreadmillSpan[];
   actualMs: number;
+  /** The fraction of a second carries over to the next segment, so that these sum to `activeSec`. */
+  actualSec: number;
 }
 
 function listSegmentLogs(state: PlayerState): SegmentLog[] {
   const attemptsByIndex = groupBy(listAttempts(state), (attempt) => attempt.segmentIndex);
   const spansByIndex = groupBy(state.adjustedSpans, (span) => span.segmentIndex);
+  let remainderMs = 0;
   return getTimeline(state).segments.map((segment, segmentIndex) => {
     const attempts = attemptsByIndex.get(segmentIndex) ?? [];
     const adjustedSpans = spansByIndex.get(segmentIndex) ?? [];
     const actualMs = sumBy(attempts, (attempt) => attempt.durationMs);
-    return { segment, segmentIndex, attempts, adjustedSpans, actualMs };
+    const actualSec = Math.floor((remainderMs + actualMs) / 1000);
+    remainderMs = (remainderMs + actualMs) % 1000;
+    return { segment, segmentIndex, attempts, adjustedSpans, actualMs, actualSec };
   });
 }
 
@@ -55,14 +60,14 @@ function getLoggedDistanceKm(log: SegmentLog): number {
 }
 
 function createSegmentResult(state: PlayerState, log: SegmentLog): SessionSegment {
-  const { segment, segmentIndex, attempts, actualMs } = log;
+  const { segment, segmentIndex, attempts, actualSec } = log;
   const isCompleted = attempts.some((attempt) => attempt.isCompleted);
   const longestAttemptMs = Math.max(0, ...attempts.map((attempt) => attempt.durationMs));
   return {
     ...createSegmentResultAsPlanned(segment),
     isCompleted,
-    actualSec: Math.round(actualMs / 1000),
-    longestAttemptSec: Math.round(longestAttemptMs / 1000),
+    actualSec,
+    longestAttemptSec: Math.min(actualSec, Math.ceil(longestAttemptMs / 1000)),
     actualRepCount: isCompleted ? getActualRepCount(state, segmentIndex) : null,
     actualWeightKg: isCompleted ? (findSegment(state, segmentIndex)?.weightKg ?? null) : null,
     actualSpeedKmh: getTimeWeightedMean(log, 'speedKmh'),

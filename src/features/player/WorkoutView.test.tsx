@@ -146,6 +146,13 @@ test('a set can be corrected during the rest after it', async () => {
   expect(getButton('Correct last set')).toHaveTextContent('11 reps · 7.5 kg');
 });
 
+test('a dumbbell set without a weight cannot be made lighter', async () => {
+  await startFirstSegment(buildTemplate('curls', buildStrength({ exerciseId: 'bicepsCurl' })));
+  await pressButton('Change weight');
+
+  expect(getButton('Weight −5')).toBeDisabled();
+});
+
 test('a rest can be extended by 15 s', async () => {
   await startFirstSegment(legsTemplate);
   await pressButton('Done');
@@ -198,6 +205,16 @@ test('the Next card lists the remaining segments to skip to', async () => {
   expect(screen.getByText('9:00 left')).toBeOnTheScreen();
 });
 
+test('an overview that the last segment closed stays closed after Previous', async () => {
+  const { advanceClock } = await startFirstSegment(tabataTemplate);
+  await advanceClock(205);
+  await pressButton(/^Next: Work/);
+  await advanceClock(6);
+  await pressButton('Previous');
+
+  expect(screen.queryByText('What’s left')).not.toBeOnTheScreen();
+});
+
 test('a double tap on Done does not open the card that replaces it', async () => {
   await startFirstSegment(legsTemplate);
   await pressButton('Done');
@@ -214,17 +231,31 @@ test('muting silences the voice', async () => {
   expect(services.speech.utterances).toHaveLength(1);
 });
 
-test('only a long press releases the touch lock', async () => {
-  await startFirstSegment(tabataTemplate);
-  await pressButton('Workout options');
-  await pressButton('Lock screen');
-  await pressButton('Hold to unlock');
-  await swipeBack();
-  expect(getButton('End')).toBeDisabled();
+describe('the touch lock', () => {
+  beforeEach(async () => {
+    await startFirstSegment(tabataTemplate);
+    await pressButton('Workout options');
+    await pressButton('Touch lock');
+  });
 
-  fireEvent(getButton('Hold to unlock'), 'longPress');
-  await waitUntilIdle();
-  expect(getButton('End')).toBeEnabled();
+  test('is not released by a tap', async () => {
+    await pressButton('Hold to unlock');
+
+    expect(getButton('End')).toBeDisabled();
+  });
+
+  test('ignores the back gesture', async () => {
+    await swipeBack();
+
+    expect(screen.queryByText('End this workout?')).not.toBeOnTheScreen();
+  });
+
+  test('is released by a long press', async () => {
+    fireEvent(getButton('Hold to unlock'), 'longPress');
+    await waitUntilIdle();
+
+    expect(getButton('End')).toBeEnabled();
+  });
 });
 
 describe('rotation', () => {

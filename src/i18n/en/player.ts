@@ -47,7 +47,7 @@ export const player = {
   },
   options: {
     title: 'Workout options',
-    lock: 'Lock screen',
+    lock: 'Touch lock',
     lockHint: 'Ignores taps until you hold to unlock',
     beeps: 'Beeps',
   },

@@ -49,13 +49,13 @@ export const player: typeof english = {
   },
   options: {
     title: '운동 옵션',
-    lock: '화면 잠금',
+    lock: '터치 잠금',
     lockHint: '길게 눌러 풀 때까지 터치가 막혀요',
     beeps: '신호음',
   },
   repCounting: {
     title: '횟수 세어 주기',
-    hint: '코치가 횟수를 세고 바로 휴식을 시작해요',
+    hint: '다 세면 바로 휴식을 시작해요',
     tempo: '템포',
     tempos: { slow: '느리게', normal: '보통', fast: '빠르게' },
   },

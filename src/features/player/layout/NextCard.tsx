@@ -9,6 +9,7 @@ import {
 import { advanceTime } from '@/domain/player/advanceTime';
 import { isWithinDoneDoubleTap } from '@/domain/player/reducePlayer';
 import { findCurrentSegment, findNextSegment } from '@/domain/player/timeline';
+import type { Segment } from '@/domain/template/segment';
 import { joinDetails } from '@/i18n/joinDetails';
 import { Touchable } from '@/ui/Touchable';
 
@@ -20,35 +21,32 @@ import { useSegmentFormatters } from '../useSegmentFormatters';
 /** A treadmill needs this long to reach a new speed. */
 const prominentTargetsLeadTimeMs = 10_000;
 
-/** Shows the next segment, and opens the overview of all remaining ones. */
-export function NextCard(): ReactElement {
-  const { t } = useTranslation();
+function NextContent({ next }: { next: Segment | null }): ReactElement {
   const state = usePlayerState();
-  const { getNowMs } = useWorkoutRunner();
   const { isLandscape } = usePlayerMetrics();
-  const { formatName, formatTargets } = useSegmentFormatters();
-  const [isOverviewOpen, setIsOverviewOpen] = useState(false);
-  const next = findNextSegment(state);
   const hasTreadmillTargets = next !== null && next.speedKmh !== null;
   const isProminent = useSnapshotValue(
     ({ segmentRemainingMs }) =>
       hasTreadmillTargets && (segmentRemainingMs ?? Infinity) <= prominentTargetsLeadTimeMs,
   );
+  if (next?.exerciseId && !findCurrentSegment(state)?.exerciseId) {
+    return <NextExercise segment={next} exerciseId={next.exerciseId} />;
+  }
+  const Content = isLandscape ? NextLine : NextRow;
+  return <Content segment={next} isProminent={isProminent} />;
+}
+
+function OverviewButton({ next }: { next: Segment }): ReactElement {
+  const { t } = useTranslation();
+  const { getState, getNowMs } = useWorkoutRunner();
+  const { formatName, formatTargets } = useSegmentFormatters();
+  const [isOverviewOpen, setIsOverviewOpen] = useState(false);
 
   function handlePress(): void {
     // In a rest, this card takes the position that Done had.
-    if (!isWithinDoneDoubleTap(advanceTime(state, getNowMs()))) setIsOverviewOpen(true);
+    if (!isWithinDoneDoubleTap(advanceTime(getState(), getNowMs()))) setIsOverviewOpen(true);
   }
 
-  function renderContent(): ReactElement {
-    if (next?.exerciseId && !findCurrentSegment(state)?.exerciseId) {
-      return <NextExercise segment={next} exerciseId={next.exerciseId} />;
-    }
-    const Content = isLandscape ? NextLine : NextRow;
-    return <Content segment={next} isProminent={isProminent} />;
-  }
-
-  if (next === null) return renderContent();
   return (
     <>
       <Touchable
@@ -56,9 +54,15 @@ export function NextCard(): ReactElement {
         accessibilityHint={t('player.overview.open')}
         onPress={handlePress}
       >
-        {renderContent()}
+        <NextContent next={next} />
       </Touchable>
       {isOverviewOpen && <OverviewSheet onClose={() => setIsOverviewOpen(false)} />}
     </>
   );
+}
+
+/** Shows the next segment, and opens the overview of all remaining ones. */
+export function NextCard(): ReactElement {
+  const next = findNextSegment(usePlayerState());
+  return next === null ? <NextContent next={null} /> : <OverviewButton next={next} />;
 }

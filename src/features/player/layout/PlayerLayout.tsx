@@ -17,6 +17,7 @@ import { getPhaseColor } from '../phaseColor';
 import { ExercisePanel } from '../segments/ExercisePanel';
 import { SegmentDetails } from '../segments/SegmentDetails';
 import { TimerRing } from '../segments/TimerRing';
+import { TouchBlocker } from '../TouchBlocker';
 
 const landscapePanelWidthFraction = 0.45;
 
@@ -70,7 +71,7 @@ export function PlayerLayout({ onEnd }: { onEnd: () => void }): ReactElement {
         <SegmentDetails key={state.segmentIndex} segment={segment} />
         <NextCard />
         {!isLandscape && <DoneButton />}
-        {state.isLocked && <View collapsable={false} style={styles.touchBlocker} />}
+        {state.isLocked && <TouchBlocker />}
         <TransportControls />
       </View>
     </View>
@@ -84,5 +85,4 @@ const useStyles = createThemedStyles((colors) => ({
   portraitPanel: { flex: 1 },
   landscapeColumn: { flex: 1, maxHeight: 480, justifyContent: 'space-between' },
   landscapePanel: { position: 'absolute', top: 0, bottom: 0, left: 0, gap: spacing.sm },
-  touchBlocker: { position: 'absolute', inset: 0 },
 }));

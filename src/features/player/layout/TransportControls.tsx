@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePlayerState, useWorkoutRunner } from '@/activeWorkout/useActiveWorkout';
-import { getReadyIndex } from '@/domain/player/playerState';
+import { readyCountdownIndex } from '@/domain/player/playerState';
 import { isInRepSet } from '@/domain/player/timeline';
 import { Column, Row } from '@/ui/Flex';
 import { IconButton } from '@/ui/IconButton';
@@ -82,7 +82,7 @@ export function TransportControls(): ReactElement {
         label={t('player.controls.previous')}
         size={transportControlSize}
         isIconFilled
-        isDisabled={state.segmentIndex === getReadyIndex}
+        isDisabled={state.segmentIndex === readyCountdownIndex}
         onPress={() => dispatch({ type: 'previous' })}
       />
       <IconButton

@@ -10,7 +10,6 @@ import { Stepper } from '@/ui/Stepper';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
 
-import { PillButton } from '../PillButton';
 import { Figure } from '../PlayerText';
 
 /** Holds `AdjustmentControl`s, side by side where they fit. Each change applies at once. */
@@ -70,14 +69,17 @@ export function AdjustmentControl(props: AdjustmentControlProps): ReactElement {
           </Figure>
         </Column>
       </Stepper>
-      <Row gap="sm">
+      <Row gap="sm" justify="center" wraps>
         {deltas.map((delta) => {
           const title = delta < 0 ? `−${-delta}` : `+${delta}`;
           return (
-            <PillButton
+            <Button
               key={delta}
               title={title}
               label={`${label} ${title}`}
+              variant="secondary"
+              size="small"
+              isDisabled={delta < 0 ? value <= range.min : value >= range.max}
               onPress={() => onChange(clampToRange(roundToDigits(value + delta, 1), range))}
               style={styles.largeStep}
             />
@@ -93,5 +95,5 @@ const styles = StyleSheet.create({
   controls: { rowGap: spacing.xl },
   control: { flexGrow: 1, flexBasis: 256 },
   value: { minWidth: 144 },
-  largeStep: { minWidth: 56, justifyContent: 'center', paddingHorizontal: spacing.xs },
+  largeStep: { minWidth: 56, paddingHorizontal: spacing.sm },
 });

@@ -8,6 +8,7 @@ import { convertToKg, formatWeightValue, weightRanges } from '@/domain/units/wei
 import { useSettings } from '@/queries/settings';
 
 import { AdjustmentControl, AdjustmentSheet } from './AdjustmentSheet';
+import { useAdjustTarget } from './useAdjustTarget';
 import { useSegmentFormatters } from '../useSegmentFormatters';
 
 const weightStep = 0.5;
@@ -18,6 +19,7 @@ export function SetCorrectionSheet({ onClose }: { onClose: () => void }): ReactE
   const { dispatch } = useWorkoutRunner();
   const { weightUnit } = useSettings();
   const { formatName, formatPosition } = useSegmentFormatters();
+  const adjustWeight = useAdjustTarget('weightKg', (value) => formatWeightValue(value, weightUnit));
   const segment = findCorrectableSet(usePlayerState());
   if (segment === null) return null;
   return (
@@ -44,9 +46,7 @@ export function SetCorrectionSheet({ onClose }: { onClose: () => void }): ReactE
           range={{ ...weightRanges[weightUnit], min: weightStep }}
           step={weightStep}
           largeSteps={[2.5, 5]}
-          onChange={(weight) =>
-            dispatch({ type: 'adjust', target: 'weightKg', value: convertToKg(weight, weightUnit) })
-          }
+          onChange={(weight) => adjustWeight(convertToKg(weight, weightUnit))}
         />
       )}
     </AdjustmentSheet>

@@ -9,6 +9,7 @@ import { formatSpeedValue, speedRanges, speedUnitSymbols } from '@/domain/units/
 import { useSettings, useUpdateSettings } from '@/queries/settings';
 
 import { AdjustmentControl, AdjustmentSheet } from './AdjustmentSheet';
+import { useAdjustTarget } from './useAdjustTarget';
 
 export interface TreadmillTargets {
   speedKmh: number;
@@ -24,6 +25,7 @@ export function TreadmillSheet({
   const { dispatch } = useWorkoutRunner();
   const { distanceUnit } = useSettings();
   const updateSettings = useUpdateSettings();
+  const adjustSpeed = useAdjustTarget('speedKmh', (value) => formatSpeedValue(value, distanceUnit));
   const speedText = formatSpeedValue(speedKmh, distanceUnit);
   return (
     <AdjustmentSheet
@@ -45,9 +47,7 @@ export function TreadmillSheet({
         range={speedRanges[distanceUnit]}
         step={0.1}
         largeSteps={[0.5, 1]}
-        onChange={(speed) =>
-          dispatch({ type: 'adjust', target: 'speedKmh', value: convertToKm(speed, distanceUnit) })
-        }
+        onChange={(speed) => adjustSpeed(convertToKm(speed, distanceUnit))}
       />
       <AdjustmentControl
         label={t('workout.measures.incline')}

@@ -22,7 +22,8 @@ const badgesByOutcome = {
   tooShort: { icon: TimerOff, background: 'control', content: 'text' },
 } as const;
 
-const noBreakSpace = '\u00A0';
+/** A longer name would wrap at the separator, so it gets its own line. */
+const maxInlineNameLength = 16;
 
 interface SummaryHeaderProps {
   state: PlayerState;
@@ -35,6 +36,7 @@ export function SummaryHeader({ state, outcome }: SummaryHeaderProps): ReactElem
   const today = useToday();
   const { formatDate, formatRelativeDay } = useDateFormatters();
   const { icon, background, content } = badgesByOutcome[outcome];
+  const { name } = state.definition;
   const startTime = t('summary.startTime', {
     day: formatRelativeDay(state.localDate, today) ?? formatDate(state.localDate, 'shortMonthDay'),
     time: formatDate(state.startedAtMs, 'time'),
@@ -51,7 +53,7 @@ export function SummaryHeader({ state, outcome }: SummaryHeaderProps): ReactElem
         {t(`summary.titles.${outcome}`)}
       </Text>
       <Text color="textMuted" align="center">
-        {joinDetails(state.definition.name, startTime.replaceAll(' ', noBreakSpace))}
+        {name.length > maxInlineNameLength ? `${name}\n${startTime}` : joinDetails(name, startTime)}
       </Text>
     </Column>
   );

@@ -5,7 +5,7 @@ import { selectSessions } from '@/database/sessionRows';
 import { findTemplate } from '@/database/templateRepository';
 import { buildSession, buildTemplate } from '@dev/scenarios/scenarioData';
 import { startFirstSegment, swipeBack } from '@test/support/playerActions';
-import { buildStrength, playSteps } from '@test/support/playerSteps';
+import { buildRun, buildStrength, playSteps } from '@test/support/playerSteps';
 import { renderApp } from '@test/support/renderApp';
 import { createTestDatabase, type TestDatabaseOptions } from '@test/support/testDatabase';
 import {
@@ -108,6 +108,31 @@ describe('"Update template"', () => {
     expect((await findTemplate(database, template.id))?.definition).toEqual(
       buildStrength({ setCount: 1, repCount: 13 }),
     );
+  });
+
+  test('is not offered after a change in mph was reverted', async () => {
+    const run = buildTemplate('run', buildRun([{ speedKmh: 12 }]));
+    const { advanceClock } = await startFirstSegment(run, { settings: { distanceUnit: 'mi' } });
+    await pressButton('Change speed');
+    await pressButton('Increase Speed');
+    await pressButton('Decrease Speed');
+    await advanceClock(60);
+
+    expect(screen.getByText('Workout complete')).toBeOnTheScreen();
+    expect(screen.queryByText('Update template')).not.toBeOnTheScreen();
+  });
+
+  test('is not offered after a change in lb was reverted', async () => {
+    const curls = buildStrength({ exerciseId: 'bicepsCurl', setCount: 1, weightKg: 5 });
+    await startFirstSegment(buildTemplate('curls', curls), { settings: { weightUnit: 'lb' } });
+    await pressButton('Change weight');
+    await pressButton('Increase Weight');
+    await pressButton('Decrease Weight');
+    await pressButton('OK');
+    await pressButton('Done');
+
+    expect(screen.getByText('Workout complete')).toBeOnTheScreen();
+    expect(screen.queryByText('Update template')).not.toBeOnTheScreen();
   });
 
   test.each([

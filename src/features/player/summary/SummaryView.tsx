@@ -11,6 +11,7 @@ import { Column } from '@/ui/Flex';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { SessionSummary } from './SessionSummary';
 import { SummaryHeader } from './SummaryHeader';
 
@@ -57,6 +58,7 @@ export function SummaryView(): ReactElement {
       ) : (
         <SessionSummary session={session} onDiscard={handleDiscard} />
       )}
+      <DoubleTapGuard />
       {isConfirmingDiscard && (
         <ConfirmationSheet
           title={t('summary.discardConfirmation.title')}
