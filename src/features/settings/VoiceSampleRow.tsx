@@ -3,12 +3,13 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useVoiceSample } from '@/activeWorkout/useVoiceSample';
 import type { UtteranceResult } from '@/services/services';
 import { Icon } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
 import { showToast } from '@/ui/toast';
 import { useSingleFlight } from '@/ui/useSingleFlight';
+
+import { useVoiceSample } from './useVoiceSample';
 
 interface VoiceSampleRowProps {
   onResult: (result: UtteranceResult) => void;

@@ -1,5 +1,3 @@
-import { useRef } from 'react';
-
 import { formatPhrase } from '@/domain/cues/formatCue';
 import { useSettings } from '@/queries/settings';
 import type { UtteranceResult } from '@/services/services';
@@ -9,20 +7,14 @@ import { useServices } from '@/services/ServicesContext';
 export function useVoiceSample(): () => Promise<UtteranceResult> {
   const { audio, speech } = useServices();
   const settings = useSettings();
-  const latestRequestNumber = useRef(0);
 
   return async function playVoiceSample(): Promise<UtteranceResult> {
     const { voiceLanguage: language, speechRate: rate, isDuckingEnabled } = settings;
     if ((await speech.getVoiceAvailability(language)) === 'unavailable') return 'failed';
-    latestRequestNumber.current += 1;
-    const requestNumber = latestRequestNumber.current;
-    await Promise.all([speech.stop(), audio.beginCueGroup({ shouldDuck: isDuckingEnabled })]);
-    // A later request has taken over the engine and the cue group.
-    if (requestNumber !== latestRequestNumber.current) return 'ended';
-
     const text = formatPhrase({ type: 'start' }, settings);
+    await audio.beginCueGroup({ shouldDuck: isDuckingEnabled });
     const result = await speech.speak({ text, language, rate });
-    if (requestNumber === latestRequestNumber.current) await audio.endCueGroup();
+    await audio.endCueGroup();
     return result;
   };
 }
