@@ -85,6 +85,13 @@ describe('speak', () => {
     expect(await result).toBe('failed');
   });
 
+  test('removes an utterance that did not start from the native queue', () => {
+    void createDeviceSpeech().speak(utterance);
+    jest.advanceTimersByTime(3000);
+
+    expect(Speech.stop).toHaveBeenCalled();
+  });
+
   test('ends when a started utterance sends no further callback', async () => {
     const result = createDeviceSpeech().speak(utterance);
     getNativeOptions().onStart!();

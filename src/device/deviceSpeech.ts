@@ -54,7 +54,11 @@ export function createDeviceSpeech(): SpeechService {
 
   function speak(utterance: Utterance): Promise<UtteranceResult> {
     return new Promise((resolve) => {
-      let timeoutId = setTimeout(() => settleUtterance('failed'), startTimeoutMs);
+      let timeoutId = setTimeout(() => {
+        settleUtterance('failed');
+        // A slow engine still holds the utterance, and would speak it before the next cue.
+        void stop();
+      }, startTimeoutMs);
 
       function settleUtterance(result: UtteranceResult): void {
         clearTimeout(timeoutId);
