@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { renderApp } from '@test/support/renderApp';
-import { openTab } from '@test/support/userActions';
+import { renderApp, renderAppWithServices } from '@test/support/renderApp';
+import { createTestDatabase } from '@test/support/testDatabase';
+import { openTab, waitUntilIdle } from '@test/support/userActions';
 
 test('opens on the Coach tab', async () => {
   await renderApp();
@@ -13,6 +14,19 @@ test('hides the splash screen after start-up', async () => {
   const { services } = await renderApp();
 
   expect(services.hideSplashScreen).toHaveBeenCalledTimes(1);
+});
+
+test('keeps the splash screen until the first screen has rendered', async () => {
+  const { services } = await createTestDatabase();
+  const connection = await services.sqlite.openConnection();
+  let resolveConnection;
+  services.sqlite.openConnection = () => new Promise((resolve) => (resolveConnection = resolve));
+  services.hideSplashScreen.mockImplementation(() => screen.queryAllByRole('heading').length > 0);
+  await renderAppWithServices(services);
+  await act(async () => resolveConnection(connection));
+  await waitUntilIdle();
+
+  expect(services.hideSplashScreen).toHaveNthReturnedWith(1, true);
 });
 
 test('uses the device language by default', async () => {

@@ -39,7 +39,7 @@ function AppLoader({ i18n }: { i18n: I18n }): ReactElement | null {
 
   useEffect(() => {
     const runtimePromise = startApp(services, i18n);
-    void runtimePromise.then(setRuntime, showBoundary).finally(() => services.hideSplashScreen());
+    void runtimePromise.then(setRuntime, showBoundary);
     return () => {
       void runtimePromise.then(
         ({ playerController }) => playerController.dispose(),
@@ -47,6 +47,11 @@ function AppLoader({ i18n }: { i18n: I18n }): ReactElement | null {
       );
     };
   }, [i18n, services, showBoundary]);
+
+  // Hiding the splash screen any earlier would show an empty window while the first screen renders.
+  useEffect(() => {
+    if (runtime !== null) services.hideSplashScreen();
+  }, [runtime, services]);
 
   if (runtime === null) return null;
   return (
@@ -70,7 +75,10 @@ export function App({ services }: { services: Services }): ReactElement {
       <I18nextProvider i18n={i18n}>
         <GestureHandlerRootView>
           <KeyboardProvider>
-            <ErrorBoundary FallbackComponent={ErrorScreen}>
+            <ErrorBoundary
+              FallbackComponent={ErrorScreen}
+              onError={() => services.hideSplashScreen()}
+            >
               <AppLoader i18n={i18n} />
             </ErrorBoundary>
           </KeyboardProvider>
