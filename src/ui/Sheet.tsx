@@ -38,6 +38,8 @@ export interface SheetProps extends PropsWithChildren {
 }
 
 const dismissDragDistance = 80;
+/** In points per second. */
+const dismissDragVelocity = 800;
 
 function useAndroidBackButton(onPress: () => void): void {
   useEffect(() => {
@@ -58,30 +60,38 @@ function SheetPanel(props: SheetProps): ReactElement {
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const dragGesture = Gesture.Pan()
     .onChange((event) => dragOffset.set(Math.max(0, event.translationY)))
-    .onEnd((event) => {
-      if (event.translationY > dismissDragDistance) scheduleOnRN(onClose);
+    .onEnd(({ translationY, velocityY }) => {
+      const shouldClose = translationY > dismissDragDistance || velocityY > dismissDragVelocity;
+      if (shouldClose) scheduleOnRN(onClose);
       else dragOffset.set(withTiming(0, { duration: motionDurationMs }));
     });
+
+  // The subtitle scrolls, because with enlarged text a fixed one can leave no room for the content.
+  const content = (
+    <>
+      {subtitle !== undefined && (
+        <Text variant="secondary" color="textMuted">
+          {subtitle}
+        </Text>
+      )}
+      {children}
+    </>
+  );
 
   return (
     <Animated.View
       style={[styles.panel, { paddingBottom: Math.max(bottom, spacing.lg) }, dragStyle]}
     >
       <GestureDetector gesture={dragGesture}>
-        <View style={styles.header}>
+        <View style={[styles.header, subtitle !== undefined && styles.headerAboveSubtitle]}>
           <View style={styles.handle} />
           <Text variant="heading" role="heading">
             {title}
           </Text>
-          {subtitle !== undefined && (
-            <Text variant="secondary" color="textMuted">
-              {subtitle}
-            </Text>
-          )}
         </View>
       </GestureDetector>
       {isFullHeight ? (
-        <View style={[styles.content, styles.fill]}>{children}</View>
+        <View style={[styles.content, styles.fill]}>{content}</View>
       ) : (
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -89,7 +99,7 @@ function SheetPanel(props: SheetProps): ReactElement {
           tabIndex={0}
           contentContainerStyle={styles.content}
         >
-          {children}
+          {content}
         </ScrollView>
       )}
       {footer !== undefined && <View style={styles.footer}>{footer}</View>}
@@ -101,7 +111,8 @@ function SheetOverlay(props: SheetProps): ReactElement {
   const { title, onClose, isFullHeight } = props;
   const styles = useStyles();
   const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
+  const padding = { paddingTop: top + spacing.xl, paddingLeft: left, paddingRight: right };
   useAndroidBackButton(onClose);
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -114,10 +125,7 @@ function SheetOverlay(props: SheetProps): ReactElement {
       exiting={FadeOut.duration(motionDurationMs)}
       style={StyleSheet.absoluteFill}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.keyboardArea, { paddingTop: top + spacing.xl }]}
-      >
+      <KeyboardAvoidingView behavior="padding" style={[styles.keyboardArea, padding]}>
         <Pressable
           role="button"
           aria-label={t('common.dismiss')}
@@ -158,12 +166,14 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  header: { gap: spacing.xs, paddingHorizontal: screenMargin, paddingBottom: spacing.md },
+  header: { paddingHorizontal: screenMargin, paddingBottom: spacing.md },
+  headerAboveSubtitle: { paddingBottom: spacing.xs },
   handle: {
     alignSelf: 'center',
     width: 36,
     height: 4,
-    marginVertical: spacing.md,
+    marginTop: spacing.md,
+    marginBottom: spacing.lg,
     borderRadius: radii.full,
     backgroundColor: colors.inactive,
   },

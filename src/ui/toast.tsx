@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { use, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 
@@ -10,7 +11,7 @@ import { Column, Row } from './Flex';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { ColorSchemeContext, createThemedStyles } from './theme';
-import { navigationBarHeight, radii, screenMargin, spacing } from './tokens';
+import { maxContentWidth, navigationBarHeight, radii, screenMargin, spacing } from './tokens';
 
 const iconPropsByTone = {
   success: { icon: CircleCheck, color: 'success' },
@@ -33,25 +34,27 @@ function ToastContent({
 }: ToastOptions & { message: string }): ReactElement {
   const styles = useStyles();
   return (
-    <Row gap="md" style={styles.toast}>
-      <Icon {...iconPropsByTone[tone]} />
-      <Column flex={1} style={styles.message}>
-        <Text variant="action" role="alert" aria-live="polite">
-          {message}
-        </Text>
-      </Column>
-      {action && (
-        <Button
-          title={action.title}
-          variant="link"
-          size="small"
-          onPress={() => {
-            toast.dismiss();
-            action.onPress();
-          }}
-        />
-      )}
-    </Row>
+    <View style={styles.container}>
+      <Row gap="md" style={styles.toast}>
+        <Icon {...iconPropsByTone[tone]} />
+        <Column flex={1} style={styles.message}>
+          <Text variant="action" role="alert" aria-live="polite">
+            {message}
+          </Text>
+        </Column>
+        {action && (
+          <Button
+            title={action.title}
+            variant="link"
+            size="small"
+            onPress={() => {
+              toast.dismiss();
+              action.onPress();
+            }}
+          />
+        )}
+      </Row>
+    </View>
   );
 }
 
@@ -60,6 +63,8 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   toast.custom(<ToastContent message={message} {...options} />, {
     duration: isConfirmation ? confirmationDurationMs : readingDurationMs,
   });
+  // iOS has no live regions.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
 }
 
 /** Toasts appear below the navigation bar, because primary actions are in it or at the bottom. */
@@ -70,14 +75,21 @@ export function ToastHost(): ReactElement {
       position="top-center"
       offset={top + navigationBarHeight + spacing.sm}
       visibleToasts={1}
+      // The iOS overlay is modal for VoiceOver, which could reach nothing else during a toast.
+      fullWindowOverlay={false}
       theme={use(ColorSchemeContext)}
     />
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  container: {
+    width: '100%',
+    maxWidth: maxContentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: screenMargin,
+  },
   toast: {
-    marginHorizontal: screenMargin,
     paddingHorizontal: spacing.lg,
     borderWidth: 1,
     borderColor: colors.border,

@@ -32,6 +32,7 @@ function Cells({ texts, style, ...textProps }: TextProps & { texts: string[] }):
       align={columnIndex === 0 ? 'left' : 'right'}
       numberOfLines={1}
       adjustsFontSizeToFit
+      maxFontSizeMultiplier={1.3}
       style={[{ flex: columnWeights[columnIndex] }, style]}
       {...textProps}
     >
@@ -72,7 +73,6 @@ const SpeedRow = memo(function SpeedRow({
         texts={[speedText, paceText, ...finishTimes]}
         variant="smallFigure"
         color={isSelected ? 'accentText' : 'text'}
-        maxFontSizeMultiplier={1.3}
         style={isCompact && styles.compactFigure}
       />
     </Touchable>
