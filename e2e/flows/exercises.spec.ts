@@ -32,3 +32,10 @@ test('a card that is scrolled off screen shows its still image', async ({ page }
 
   await expect(demo).toHaveAttribute('src', /\.png/);
 });
+
+test('the cards play after a filter is chosen', async ({ page }) => {
+  await page.getByRole('radio', { name: 'Core' }).click();
+
+  const demo = page.getByRole('img', { name: 'Crunches demonstration' }).last();
+  await expect(demo).toHaveAttribute('src', /\.gif/);
+});

@@ -119,8 +119,10 @@ test('finished program', async ({ page, t, language, pressButton, captureState }
   await pressButton(cyclingBase.name[language]);
   await pressButton(t('programs.setUp'));
   await pressButton(t('programs.setup.confirm'));
-  for (const workoutIndex of listProgramWorkouts(cyclingBase).keys()) {
-    await pressButton(workoutIndex === 0 ? t('programs.startNext') : t('programs.startEarly'));
+  const workoutCount = listProgramWorkouts(cyclingBase).length;
+  for (let doneCount = 0; doneCount < workoutCount; doneCount += 1) {
+    await page.getByText(t('programs.doneCount', { doneCount, workoutCount })).waitFor();
+    await pressButton(doneCount === 0 ? t('programs.startNext') : t('programs.startEarly'));
     await page.clock.fastForward(hourMs);
     await pressButton(t('common.save'));
   }

@@ -1,15 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
+import { FlashList, type ViewToken } from '@shopify/flash-list';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { NoMatchState } from '@/components/NoMatchState';
-import type { Exercise } from '@/domain/exercise/exercise';
-import {
-  emptyExerciseFilter,
-  filterExercises,
-  type ExerciseFilter,
-} from '@/domain/exercise/filterExercises';
+import type { Exercise, ExerciseId } from '@/domain/exercise/exercise';
+import { emptyExerciseFilter, filterExercises } from '@/domain/exercise/filterExercises';
 import { Column } from '@/ui/Flex';
 import { ScreenScrollView } from '@/ui/Screen';
 import { maxContentWidth, screenMargin, spacing } from '@/ui/tokens';
@@ -30,27 +26,20 @@ function useColumnCount(): number {
 export function ExerciseCatalog(): ReactElement {
   const isFocused = useIsFocused();
   const columnCount = useColumnCount();
-  const listRef = useRef<FlashListRef<Exercise>>(null);
   const [filter, setFilter] = useState(emptyExerciseFilter);
   const matchingExercises = useMemo(() => filterExercises(filter), [filter]);
-  // FlashList reports a change of the visible indexes, not of the items at those indexes.
-  const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>([]);
+  const [visibleIds, setVisibleIds] = useState<ExerciseId[]>([]);
 
   const handleViewableItemsChanged = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<Exercise>[] }) =>
-      setVisibleIndexes(viewableItems.map((token) => token.index)),
+      setVisibleIds(viewableItems.map((token) => token.item.id)),
     [],
   );
-
-  function changeFilter(nextFilter: ExerciseFilter): void {
-    setFilter(nextFilter);
-    listRef.current?.scrollToTop({ animated: false });
-  }
 
   return (
     <>
       <Column style={styles.filters}>
-        <ExerciseFilterChips value={filter} onChange={changeFilter} />
+        <ExerciseFilterChips value={filter} onChange={setFilter} />
       </Column>
       {matchingExercises.length === 0 ? (
         <ScreenScrollView>
@@ -58,12 +47,13 @@ export function ExerciseCatalog(): ReactElement {
         </ScreenScrollView>
       ) : (
         <FlashList
-          ref={listRef}
+          // A new list starts at the top, and FlashList can throw if its data shrinks during layout.
+          key={JSON.stringify(filter)}
           data={matchingExercises}
           numColumns={columnCount}
           keyExtractor={(exercise) => exercise.id}
-          renderItem={({ item, index }) => (
-            <ExerciseCard exercise={item} isPlaying={isFocused && visibleIndexes.includes(index)} />
+          renderItem={({ item }) => (
+            <ExerciseCard exercise={item} isPlaying={isFocused && visibleIds.includes(item.id)} />
           )}
           viewabilityConfig={viewabilityConfig}
           onViewableItemsChanged={handleViewableItemsChanged}

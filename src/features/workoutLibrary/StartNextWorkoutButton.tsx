@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { useStartWorkout } from '@/activeWorkout/useStartWorkout';
 import type { PlanEntry } from '@/domain/plan/planEntry';
-import { useTemplate } from '@/queries/templates';
+import { useTemplates } from '@/queries/templates';
 import { useToday } from '@/services/useToday';
 import { Button } from '@/ui/Button';
 
 export function StartNextWorkoutButton({ entry }: { entry: PlanEntry }): ReactElement {
   const { t } = useTranslation();
   const isEarly = entry.date > useToday();
-  const { data: template } = useTemplate(entry.templateId);
+  // A query by ID would disable the button for a moment whenever `entry` changes.
+  const template = useTemplates().data?.find(({ id }) => id === entry.templateId);
   const startWorkout = useStartWorkout();
 
   function handlePress(): void {

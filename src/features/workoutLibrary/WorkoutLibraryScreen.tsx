@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { NoMatchState } from '@/components/NoMatchState';
 import { emptyWorkoutFilter, filterLibraryWorkouts } from '@/domain/library/libraryWorkouts';
@@ -23,12 +22,13 @@ export function WorkoutLibraryScreen(): ReactElement {
   return (
     <Screen>
       <NavigationBar title={t('library.title')} />
-      <FlashList
+      {/* FlashList can throw if a filter shrinks its data during layout. */}
+      <FlatList
         data={workouts}
         keyExtractor={(workout) => workout.id}
-        getItemType={(workout) => workout.content.type}
         renderItem={({ item }) => <LibraryWorkoutCard workout={item} />}
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={4}
+        windowSize={3}
         ListHeaderComponent={
           <Column gap="md" style={styles.header}>
             <SectionHeader title={t('programs.title')} />

@@ -20,9 +20,15 @@ async function openLibrary(options?: TestDatabaseOptions) {
   return app;
 }
 
+async function openWorkout(typeName: string, name: string, options?: TestDatabaseOptions) {
+  const app = await openLibrary(options);
+  await selectOption(typeName);
+  await pressButton(name);
+  return app;
+}
+
 async function openSpeedsSheet() {
-  const app = await openLibrary();
-  await pressButton('4×4 run');
+  const app = await openWorkout('Running', '4×4 run');
   await pressButton('Add to my templates');
   return app;
 }
@@ -38,8 +44,7 @@ test('the type and no-jumping filters combine', async () => {
 });
 
 test('a workout starts without creating a template', async () => {
-  const { database } = await openLibrary();
-  await pressButton('Sprint ride');
+  const { database } = await openWorkout('Cycling', 'Sprint ride');
 
   await pressButton('Start Sprint ride');
 
@@ -48,8 +53,7 @@ test('a workout starts without creating a template', async () => {
 });
 
 test('a double tap on "Add to my templates" adds one ordinary template', async () => {
-  const { database } = await openLibrary();
-  await pressButton('7-minute workout');
+  const { database } = await openWorkout('Strength', '7-minute workout');
 
   const button = screen.getByRole('button', { name: 'Add to my templates' });
   fireEvent.press(button);
@@ -75,8 +79,7 @@ describe('personal speeds', () => {
   });
 
   test('are not asked for again', async () => {
-    await openLibrary({ settings: { walkSpeedKmh: 5, easyRunSpeedKmh: 9 } });
-    await pressButton('4×4 run');
+    await openWorkout('Running', '4×4 run', { settings: { walkSpeedKmh: 5, easyRunSpeedKmh: 9 } });
 
     await pressButton('Add to my templates');
 
@@ -84,8 +87,7 @@ describe('personal speeds', () => {
   });
 
   test('are not asked for by a workout that prescribes its speed', async () => {
-    await openLibrary();
-    await pressButton('12-3-30 walk');
+    await openWorkout('Running', '12-3-30 walk');
 
     await pressButton('Add to my templates');
 

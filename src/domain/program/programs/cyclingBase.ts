@@ -56,7 +56,7 @@ export const cyclingBase: Program = {
   type: 'cycling',
   name: { en: 'Cycling base', ko: '사이클 기초 체력' },
   goal: {
-    en: 'Build up from 20 minutes to a 45-minute ride',
+    en: 'From 20 to 45 minutes in the saddle',
     ko: '20분 라이딩에서 45분 라이딩까지',
   },
   description: {
