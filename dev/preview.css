@@ -3,3 +3,9 @@
   word-break: keep-all;
   scrollbar-width: none;
 }
+
+/* On a phone a covered screen keeps its size, and therefore its lists keep their scroll position. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
