@@ -55,13 +55,13 @@ function createThighMuscles({ thigh }: Leg, side: Side): Tissue[] {
     outward: getBoneDirection(thigh, side, [1, 0, 0]),
     taper: -0.2,
   });
-  const hamstringSize = { width: 35, depth: 42, outward: forward };
+  const hamstringSize = { width: 38, depth: 42, outward: forward };
   const semitendinosus = createSpindle(
     onThigh(-14, 40, -45),
-    onThigh(-25, 420, -26),
+    onThigh(-22, 400, -26),
     hamstringSize,
   );
-  const bicepsFemoris = createSpindle(onThigh(24, 40, -45), onThigh(27, 420, -26), hamstringSize);
+  const bicepsFemoris = createSpindle(onThigh(38, 40, -44), onThigh(22, 400, -26), hamstringSize);
   const vastusLateralis = createSpindle(onThigh(54, 30, 12), onThigh(27, 415, 16), {
     width: 57,
     depth: 43,

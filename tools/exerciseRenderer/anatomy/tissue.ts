@@ -20,6 +20,7 @@ export type MuscleTissueName =
   | 'obliques'
   | 'pectorals'
   | 'quadriceps'
+  | 'rhomboids'
   | 'serratus'
   | 'tibialis'
   | 'trapezius'

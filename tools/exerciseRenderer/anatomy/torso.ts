@@ -87,6 +87,7 @@ function createBackMuscles(limbs: Limbs, side: Side): Tissue[] {
       25,
       createEllipsoid(onTorso(105, 1385, -78), [62, 70, 30], rotateY(getSideSign(side) * -24)),
     ),
+    createTissue('rhomboids', 10, createEllipsoid(onTorso(58, 1370, -88), [72, 135, 30])),
     createTissue(
       'erectors',
       18,
@@ -150,8 +151,8 @@ function createChestMuscles(limbs: Limbs, side: Side): Tissue[] {
       blendRadius: 11,
       innerBlendRadius: 22,
       shapes: [
-        createEllipsoid(onTorso(72, 1368, 81), [90, 74, 27], pectoralRotation),
-        createCapsule(onTorso(33, 1322, 101), onTorso(105, 1322, 85), 18, 22),
+        createEllipsoid(onTorso(72, 1368, 79), [90, 74, 27], pectoralRotation),
+        createCapsule(onTorso(33, 1323, 100), onTorso(105, 1326, 83), 16, 19),
         createCapsule(onTorso(112, 1345, 69), onArm(-5, 40, 12), 28, 22),
         createSpindle(onTorso(8, 1415, 62), onArm(0, 25, 20), {
           width: 40,

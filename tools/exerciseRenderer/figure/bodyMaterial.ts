@@ -34,7 +34,7 @@ const TISSUES_BY_MUSCLE: Record<Muscle, Tissue['name'][]> = {
   shoulders: ['deltoids'],
   triceps: ['triceps'],
   biceps: ['biceps'],
-  upperBack: ['lats', 'trapezius', 'infraspinatus'],
+  upperBack: ['lats', 'trapezius', 'infraspinatus', 'rhomboids'],
   abs: ['abdominals'],
   obliques: ['obliques', 'serratus'],
 };

@@ -2,7 +2,14 @@
 import { getCoverage, type MuscleCoverage } from './material';
 import type { RegionShares } from './skinWeights';
 import { smoothstep, toDegrees } from '../math/scalar';
-import { rotateVector, rotateX, toLocalPoint, type Transform } from '../math/transform';
+import {
+  combineRotations,
+  rotateVector,
+  rotateX,
+  rotateZ,
+  toLocalPoint,
+  type Transform,
+} from '../math/transform';
 import { add, lerpVector, type Vector } from '../math/vector';
 import { createEllipsoid } from '../sdf/shapes';
 import { STANDING_SPINE } from '../skeleton/proportions';
@@ -14,9 +21,13 @@ const HEM_DISTANCE_MM = 172;
  * Relative to the pelvis joint. The two sides overlap at the midline, because a strip of dark
  * fabric between them reads as underwear.
  */
-const getGluteDistance = createEllipsoid([90, -12, -72], [132, 98, 118]);
+const getGluteDistance = createEllipsoid(
+  [88, -14, -70],
+  [134, 90, 128],
+  combineRotations(rotateZ(-20), rotateX(24)),
+);
 /** Bundles run down and outward. Their grooves make the area read as muscle and not as a patch. */
-const GLUTE_BUNDLES = { spacing: 42, lateralSlope: 0.45, grooveHalfWidth: 6, grooveDepth: 0.7 };
+const GLUTE_BUNDLES = { spacing: 42, slope: 0.5, grooveHalfWidth: 6, grooveDepth: 0.85 };
 
 export function getShortsCoverage(point: Vector, shares: RegionShares, thigh: Transform): number {
   const thighPoint = toLocalPoint(thigh, point);
@@ -38,8 +49,8 @@ export function getGluteCoverage(point: Vector, thigh: Transform): MuscleCoverag
   const depth = -getGluteDistance([Math.abs(lateral), height, forward]);
   const highlight = getCoverage(Math.min(depth, getWaistDepth(point) - WAIST.bandWidth));
 
-  const { spacing, lateralSlope, grooveHalfWidth, grooveDepth } = GLUTE_BUNDLES;
-  const bundle = (height + lateralSlope * Math.abs(lateral)) / spacing;
+  const { spacing, slope, grooveHalfWidth, grooveDepth } = GLUTE_BUNDLES;
+  const bundle = (height + slope * (Math.abs(lateral) + forward)) / spacing;
   const grooveDistance = Math.min(
     Math.abs(bundle - Math.round(bundle)) * spacing,
     Math.abs(lateral),

@@ -32,7 +32,7 @@ const BLEND_RANGES = {
   headByProximity: [-25, 12],
   clavicleByHeight: [1260, 1430],
   clavicleByWidth: [40, 170],
-  legByProximity: [-60, 60],
+  legByProximity: [-75, 75],
   footByProximity: [-30, 2],
   toesByLength: [-22, 14],
   twistByLength: [20, 220],

@@ -15,7 +15,7 @@ export type GifVariant = (typeof GIF_VARIANTS)[number];
 
 export const GIF_FORMATS: Record<GifVariant, GifFormat> = {
   large: { size: 480, paletteSize: 64, colorTolerance: 4 },
-  small: { size: 240, paletteSize: 64, colorTolerance: 8 },
+  small: { size: 240, paletteSize: 64, colorTolerance: 5 },
 };
 export const STILL_SIZE = 540;
 

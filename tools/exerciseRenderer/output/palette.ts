@@ -14,16 +14,18 @@ export interface QuantizedImage {
 
 interface HistogramBin {
   color: Color;
-  pixelCount: number;
+  weight: number;
 }
 
 /** The backdrop and the faint end of its shadow, where the eye sees the smallest steps. */
-const BACKDROP_SHADES = [0, 1, 2, 3, 4, 6, 8, 10, 12, 14, 16].map((darkening) =>
+const BACKDROP_SHADES = [0, 1, 2, 3, 4, 6, 8, 10, 12, 14, 16, 19, 22, 26].map((darkening) =>
   subtract(BACKDROP_COLOR, [darkening, darkening, darkening]),
 );
+/** Below 1, so that a small highlighted muscle also gets enough shades. */
+const FREQUENCY_EXPONENT = 0.85;
 const REFINEMENT_COUNT = 12;
 
-/** Deterministic k-means, weighted by pixel count. Entry 0 is the exact backdrop colour. */
+/** Deterministic k-means, over all images. Entry 0 is the exact backdrop colour. */
 export function createPalette(images: readonly Image[], colorCount: number): Color[] {
   const histogram = createHistogram(images);
   let palette = seedPalette(histogram, colorCount);
@@ -80,7 +82,7 @@ function createHistogram(images: readonly Image[]): HistogramBin[] {
   }
   return [...pixelCounts].map(([packedColor, pixelCount]) => ({
     color: unpackColor(packedColor),
-    pixelCount,
+    weight: pixelCount ** FREQUENCY_EXPONENT,
   }));
 }
 
@@ -88,7 +90,7 @@ function createHistogram(images: readonly Image[]): HistogramBin[] {
 function seedPalette(histogram: readonly HistogramBin[], colorCount: number): Color[] {
   const palette = [...BACKDROP_SHADES];
   const getError = (bin: HistogramBin, color: Color): number =>
-    bin.pixelCount * vec3.squaredDistance(bin.color, color);
+    bin.weight * vec3.squaredDistance(bin.color, color);
   const candidates = histogram.map((bin) => ({
     bin,
     error: Math.min(...palette.map((color) => getError(bin, color))),
@@ -104,19 +106,19 @@ function seedPalette(histogram: readonly HistogramBin[], colorCount: number): Co
 }
 
 function refinePalette(palette: readonly Color[], histogram: readonly HistogramBin[]): Color[] {
-  const clusters = palette.map((): { sum: Color; pixelCount: number } => ({
+  const clusters = palette.map((): { sum: Color; weight: number } => ({
     sum: [0, 0, 0],
-    pixelCount: 0,
+    weight: 0,
   }));
-  for (const { color, pixelCount } of histogram) {
+  for (const { color, weight } of histogram) {
     const cluster = getElement(clusters, findNearestIndex(palette, color));
-    vec3.scaleAndAdd(cluster.sum, cluster.sum, color, pixelCount);
-    cluster.pixelCount += pixelCount;
+    vec3.scaleAndAdd(cluster.sum, cluster.sum, color, weight);
+    cluster.weight += weight;
   }
   return palette.map((color, colorIndex) => {
-    const { sum, pixelCount } = getElement(clusters, colorIndex);
-    if (isBackdropShade(colorIndex) || pixelCount === 0) return color;
-    const mean = scale(sum, 1 / pixelCount);
+    const { sum, weight } = getElement(clusters, colorIndex);
+    if (isBackdropShade(colorIndex) || weight === 0) return color;
+    const mean = scale(sum, 1 / weight);
     vec3.round(mean, mean);
     return mean;
   });

@@ -18,11 +18,11 @@ export const bicepsCurl: Demonstration = {
       // The elbows stay beside the ribs, and the trunk does not swing.
       getArm: (side, shoulder) =>
         bendArm(side, shoulder, {
-          flexion: lerp(5, 10, curl),
+          flexion: lerp(7, 10, curl),
           abduction: 11,
-          externalRotation: 10,
+          externalRotation: 6,
           elbowFlexion: lerp(10, 132, curl),
-          supination: lerp(62, 80, curl),
+          supination: lerp(74, 96, curl),
         }),
     };
   },

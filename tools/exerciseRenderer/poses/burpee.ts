@@ -24,8 +24,8 @@ const getPelvisHeight = createTrack(
   [0.22, 520],
   [0.24, 520],
   [0.315, 690],
-  [0.375, 442],
-  [0.465, 442],
+  [0.375, 458],
+  [0.465, 458],
   [0.525, 690],
   [0.61, 500],
   [0.68, 600],
@@ -67,7 +67,7 @@ const getSpineCurl = createTrack(
   [0.6, 10],
   [0.7, 0],
 );
-const getFootForward = createTrack([0.255, 0], [0.37, -880], [0.47, -880], [0.585, 0]);
+const getFootForward = createTrack([0.255, 0], [0.37, -872], [0.47, -872], [0.585, 0]);
 const getKickHeight = createTrack(
   [0.245, 0],
   [0.315, 190],
@@ -125,7 +125,7 @@ function getPelvisRotation(phase: number): Rotation {
 export const burpee: Demonstration = {
   view: { azimuth: 68, elevation: 8, keyLight: 'low' },
   handShape: 'flat',
-  stillPhase: 0.325,
+  stillPhase: 0.34,
   getPose(phase) {
     const jumpHeight = Math.max(getPelvisHeight(phase) - TAKE_OFF_HEIGHT, 0);
     const feet = {

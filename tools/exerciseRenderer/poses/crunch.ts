@@ -29,12 +29,12 @@ function placeHandBehindEar(side: Side, head: Transform): ArmPose {
       rotateZ(sign * -108),
       rotateY(sign * 90),
     ),
-    elbowDirection: rotateVector(head.rotation, mirrorVector(side, [1, 0.2, 0.55])),
+    elbowDirection: rotateVector(head.rotation, mirrorVector(side, [1, 0.3, 0.35])),
   };
 }
 
 export const crunch: Demonstration = {
-  view: { azimuth: 72, elevation: 27 },
+  view: { azimuth: 58, elevation: 27 },
   handShape: 'relaxed',
   stillPhase: 0.5,
   getPose(phase) {

@@ -12,9 +12,9 @@ const getArmFlexion = createTrack([0, 42], [0.5, -38]);
 const getPelvisHeight = createTrack([0, 935], [0.25, 1000], [0.5, 935]);
 
 export const highKnees: Demonstration = {
-  view: { azimuth: 48, elevation: 8 },
+  view: { azimuth: 56, elevation: 8 },
   handShape: 'fist',
-  stillPhase: 0,
+  stillPhase: 0.5,
   getPose(phase) {
     const leftTime = Math.min(phase, 1 - phase);
     const times = { left: leftTime, right: 0.5 - leftTime };

@@ -10,7 +10,7 @@ import { getRepProgress } from '../posing/tempo';
 const getArmAngle = createTrack([0, 14], [0.45, -5], [1, -11]);
 
 export const romanianDeadlift: Demonstration = {
-  view: { azimuth: 116, elevation: 7 },
+  view: { azimuth: 107, elevation: 7 },
   handShape: 'handleGrip',
   stillPhase: 0.5,
   getPose(phase) {

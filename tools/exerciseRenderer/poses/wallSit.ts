@@ -16,7 +16,7 @@ const WALL: Prop = {
 const SEATED_HEIGHT = CONTACT_HEIGHT.ankle + SHIN_LENGTH;
 
 export const wallSit: Demonstration = {
-  view: { azimuth: 62, elevation: 8 },
+  view: { azimuth: 68, elevation: 8 },
   handShape: 'relaxed',
   prop: WALL,
   stillPhase: 0.5,

@@ -9,14 +9,14 @@ import { CONTACT_HEIGHT } from '../skeleton/proportions';
 import { mirrorVector, type Side } from '../skeleton/side';
 
 const HANDS: HandPlacement = {
-  wrist: [265, CONTACT_HEIGHT.wrist, 470],
+  wrist: [265, CONTACT_HEIGHT.wrist, 445],
   elbowDirection: [0.55, 0.3, -1],
   fingersOut: 10,
 };
 /** Far enough apart for the shoes to clear each other when they roll onto their edges. */
 const FEET = { lateral: 140, forward: -900 };
 /** The distance from wrist to shoulder when the chest is just above the floor. */
-const BENT_ARM_LENGTH = 255;
+const BENT_ARM_LENGTH = 275;
 
 /**
  * Keeps one line from head to heels. `depth` runs from 0 with straight arms to 1 at the bottom.

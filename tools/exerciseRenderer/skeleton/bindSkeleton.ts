@@ -17,6 +17,8 @@ import {
 
 /** Degrees of extra abduction. Legs that touch while they are meshed stay joined afterwards. */
 const LEG_SPREAD = 6;
+/** Less than half, because straightening a bent mesh creases it more than bending it further. */
+const BEND_SHARE = 0.33;
 const BIND_SPINE: Spine = {
   pelvis: { position: STANDING_SPINE.pelvis, rotation: IDENTITY_ROTATION },
   lumbar: { position: STANDING_SPINE.lumbar, rotation: IDENTITY_ROTATION },
@@ -26,8 +28,8 @@ const BIND_SPINE: Spine = {
 };
 
 /**
- * Returns the skeleton around which the body is meshed. Each limb joint is in the middle of the
- * range that it covers in `skeletons`, which halves the deformation that skinning has to hide.
+ * Returns the skeleton around which the body is meshed. Each limb joint is near the middle of the
+ * range that it covers in `skeletons`, which limits the deformation that skinning has to hide.
  * The spine and toes are straight, because the trunk and shoes are modelled that way.
  */
 export function createBindSkeleton(skeletons: readonly Skeleton[]): Skeleton {
@@ -37,7 +39,7 @@ export function createBindSkeleton(skeletons: readonly Skeleton[]): Skeleton {
 function createBindLimbs(skeletons: readonly Skeleton[], side: Side): Limbs {
   const samples = skeletons.map((skeleton) => ({ ...skeleton.spine, ...skeleton[side] }));
   const getJoint = (parent: keyof (Spine & Limbs), child: keyof Limbs): Transform =>
-    getMidRange(samples.map((bones) => toLocalTransform(bones[parent], bones[child])));
+    getBindJoint(samples.map((bones) => toLocalTransform(bones[parent], bones[child])));
 
   const thigh = toWorldTransform(BIND_SPINE.pelvis, getJoint('pelvis', 'thigh'));
   thigh.rotation = combineRotations(thigh.rotation, rotateZ(getSideSign(side) * LEG_SPREAD));
@@ -52,12 +54,14 @@ function createBindLimbs(skeletons: readonly Skeleton[], side: Side): Limbs {
   return { thigh, shin, foot, toes, clavicle, upperArm, forearm, twist, hand };
 }
 
-function getMidRange(transforms: readonly Transform[]): Transform {
-  const { position, rotation } = getElement(transforms, 0);
+function getBindJoint(transforms: readonly Transform[]): Transform {
   const rotations = transforms.map((transform) => transform.rotation);
-  const firstExtreme = findFarthestRotation(rotations, rotation);
-  const secondExtreme = findFarthestRotation(rotations, firstExtreme);
-  return { position, rotation: slerpRotation(firstExtreme, secondExtreme, 0.5) };
+  const bentExtreme = findFarthestRotation(rotations, IDENTITY_ROTATION);
+  const straightExtreme = findFarthestRotation(rotations, bentExtreme);
+  return {
+    position: getElement(transforms, 0).position,
+    rotation: slerpRotation(straightExtreme, bentExtreme, BEND_SHARE),
+  };
 }
 
 function findFarthestRotation(rotations: readonly Rotation[], origin: Rotation): Rotation {
