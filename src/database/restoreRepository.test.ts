@@ -6,7 +6,12 @@ import { buildRecords, completeRecords, createRecordsDatabase } from '@test/supp
 import { createTestDatabase } from '@test/support/testDatabase';
 
 import { readBackup } from './backupRepository';
+import { movePlanEntry } from './planRepository';
+import { leaveProgram } from './programRepository';
 import { getRestoreChanges, restoreBackup } from './restoreRepository';
+import { correctSession } from './sessionRepository';
+import { updateSettings } from './settingsRepository';
+import { updateTemplate } from './templateRepository';
 
 const session = buildSession(legsTemplate, '2027-01-11');
 const otherSession = buildSession(legsTemplate, '2027-01-12');
@@ -59,6 +64,24 @@ describe.each([
     expect(merged[kind][0]).toEqual(expectedSide === 'backup' ? backupRecord : localRecord);
   });
 });
+
+test.each([
+  ['templates', updateTemplate, { id: 'korean', definition: legsTemplate.definition }],
+  ['sessions', correctSession, { ...completeRecords.sessions[0], note: 'Edited' }],
+  ['planEntries', movePlanEntry, { id: 'open', date: '2027-01-20', slot: 'morning' }],
+  ['enrollments', leaveProgram, 'enrollment'],
+  ['settings', updateSettings, { distanceUnit: 'km' }],
+])(
+  'an edit of %s after a backward clock change outranks the backup',
+  async (kind, write, input) => {
+    const { database, executeWrite, services } = await createRecordsDatabase();
+    services.clock.shiftWallClockBy(Date.UTC(2010, 0) - services.clock.getNowMs());
+
+    await executeWrite(write, input);
+
+    expect((await getRestoreChanges(database, completeRecords))[kind]).toEqual([]);
+  },
+);
 
 test('a newer deletion in the backup does not delete the local template', async () => {
   const deletedTemplate = shiftUpdatedAt({ ...legsTemplate, isDeleted: true }, 1);

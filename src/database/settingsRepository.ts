@@ -7,7 +7,7 @@ import type { WriteContext } from './writeContext';
 
 const settingsTable: Table<Omit<StoredSetting, 'value'> & { valueJson: string }> = {
   name: 'settings',
-  columns: { id: 'key', valueJson: 'value_json', updatedAt: 'updated_at' },
+  columns: { id: 'id', valueJson: 'value_json', updatedAt: 'updated_at' },
 };
 
 export async function listStoredSettings(executor: SqlExecutor): Promise<StoredSetting[]> {

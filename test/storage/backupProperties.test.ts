@@ -6,6 +6,7 @@ import { getRestoreChanges, restoreBackup } from '@/database/restoreRepository';
 import type { BackupRecords } from '@/domain/backup/backup';
 import { parseBackup } from '@/serialization/backup/parseBackup';
 import { serializeBackup } from '@/serialization/backup/serializeBackup';
+import { appActionArbitrary, applyAppAction } from '@test/support/appActionArbitraries';
 import { recordsArbitrary } from '@test/support/backupArbitraries';
 import {
   buildRecords,
@@ -19,9 +20,8 @@ import { createTestDatabase } from '@test/support/testDatabase';
 
 const seed = 20270114;
 
-test('backup, erase and restore reproduce every row', async () => {
-  const property = fc.asyncProperty(recordsArbitrary, async (records) => {
-    const { database, executeWrite } = await createRecordsDatabase(records);
+describe('backup, erase and restore reproduce every row', () => {
+  async function expectRoundTrip({ database, executeWrite }) {
     const backupText = serializeBackup(await readBackup(database, defaultNowMs));
     await executeWrite(recordBackupTime, defaultNowMs);
     const expectedRows = await dumpDatabase(database);
@@ -30,9 +30,30 @@ test('backup, erase and restore reproduce every row', async () => {
     await executeWrite(restoreBackup, parseBackupText(backupText));
 
     expect(await dumpDatabase(database)).toEqual(expectedRows);
+  }
+
+  test('of records with arbitrary text and numbers', async () => {
+    const property = fc.asyncProperty(recordsArbitrary, async (records) =>
+      expectRoundTrip(await createRecordsDatabase(records)),
+    );
+
+    await fc.assert(property, { seed, numRuns: 60 });
   });
 
-  await fc.assert(property, { seed, numRuns: 60 });
+  test('that playing, planning and correcting produce across clock changes', async () => {
+    const actionsArbitrary = fc.array(appActionArbitrary, { minLength: 30, maxLength: 40 });
+    const property = fc.asyncProperty(actionsArbitrary, async (actions) => {
+      const { database, executeWrite, services } = await createTestDatabase();
+      for (const action of actions) {
+        services.clock.shiftWallClockBy(action.input.clockChangeSec * 1000);
+        await executeWrite(applyAppAction, action);
+      }
+
+      await expectRoundTrip({ database, executeWrite });
+    });
+
+    await fc.assert(property, { seed, numRuns: 25 });
+  });
 });
 
 describe('a restore into conflicting records', () => {

@@ -165,7 +165,7 @@ const planStatements = [
 
 const appStateStatements = [
   `CREATE TABLE settings (
-    key TEXT PRIMARY KEY,
+    id TEXT PRIMARY KEY,
     value_json TEXT NOT NULL CHECK (json_valid(value_json)),
     updated_at INTEGER NOT NULL
   ) STRICT, WITHOUT ROWID`,
@@ -175,9 +175,24 @@ const appStateStatements = [
   ) STRICT`,
 ];
 
+// A restore keeps the version with the greater updated_at. Without these triggers, an edit made
+// after the clock was set back would lose against an older backup.
+const updateTimeTriggerStatements = [
+  'enrollments',
+  'templates',
+  'sessions',
+  'plan_entries',
+  'settings',
+].map(
+  (table) => `CREATE TRIGGER ${table}_monotonic_updated_at
+    AFTER UPDATE OF updated_at ON ${table} WHEN new.updated_at < old.updated_at
+    BEGIN UPDATE ${table} SET updated_at = old.updated_at + 1 WHERE id = new.id; END`,
+);
+
 export const initialSchema: readonly string[] = [
   ...templateStatements,
   ...sessionStatements,
   ...planStatements,
   ...appStateStatements,
+  ...updateTimeTriggerStatements,
 ];
