@@ -56,6 +56,20 @@ describe('missed workouts', () => {
   });
 });
 
+test('the next workout is never a restored entry of a deleted template', async () => {
+  const { database } = await createTestDatabase({
+    templates: [{ ...legsTemplate, isDeleted: true }, tabataTemplate],
+    planEntries: [
+      buildPlanEntry(legsTemplate, '2027-01-15'),
+      buildPlanEntry(tabataTemplate, '2027-01-16'),
+    ],
+  });
+
+  const { nextWorkout } = await getCoachOverview(database, today);
+
+  expect(nextWorkout?.template).toEqual(tabataTemplate);
+});
+
 describe('quick start', () => {
   async function listQuickStartIds(database: Database) {
     const { quickStartTemplates } = await getCoachOverview(database, today);

@@ -53,14 +53,16 @@ export async function findPlannedWorkout(
   return workout ?? null;
 }
 
-/** The first entry after `date` that has no session. */
+/** The first entry after `date` that can be started. */
 export async function findNextPlannedWorkout(
   executor: SqlExecutor,
   date: LocalDate,
 ): Promise<PlannedWorkout | null> {
   // Without INDEXED BY, SQLite can choose the session_id index and sort every open entry.
   const clauses = `INDEXED BY plan_entries_by_date
-    WHERE date > ? AND session_id IS NULL ${planOrderClause} LIMIT 1`;
+    WHERE date > ? AND session_id IS NULL
+      AND EXISTS (SELECT 1 FROM templates WHERE templates.id = template_id AND is_deleted = 0)
+    ${planOrderClause} LIMIT 1`;
   const [workout] = await selectPlannedWorkouts(executor, clauses, [date]);
   return workout ?? null;
 }

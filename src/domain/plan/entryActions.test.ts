@@ -43,5 +43,5 @@ test('a program entry cannot be repeated', () => {
 test('an entry of a deleted template can only be removed', () => {
   const deletedWorkout = { ...workout, template: { ...legsTemplate, isDeleted: true } };
 
-  expect(listEntryActions(deletedWorkout, today)).toEqual(['remove']);
+  expect(listEntryActions(deletedWorkout, today)).toEqual(['remove', 'removeFollowing']);
 });

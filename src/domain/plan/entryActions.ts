@@ -16,14 +16,14 @@ export function listEntryActions(
   { entry, template, session }: PlannedWorkout,
   today: LocalDate,
 ): EntryAction[] {
-  if (template.isDeleted) return ['remove'];
+  const hasTemplate = !template.isDeleted;
   const isOpen = session === null;
   const availability: Record<EntryAction, boolean> = {
-    markAsDone: isOpen && entry.date <= today,
-    moveToSlot: true,
-    moveToDay: isOpen,
+    markAsDone: hasTemplate && isOpen && entry.date <= today,
+    moveToSlot: hasTemplate,
+    moveToDay: hasTemplate && isOpen,
     // A program has its own schedule.
-    repeat: entry.enrollmentId === null,
+    repeat: hasTemplate && entry.enrollmentId === null,
     remove: true,
     removeFollowing: isOpen && entry.seriesId !== null,
   };
