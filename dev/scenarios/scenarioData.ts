@@ -5,8 +5,10 @@ import { insertRows } from '@/database/table';
 import { upsertTemplate } from '@/database/upsertTemplate';
 import { parseLocalDate, type LocalDate } from '@/domain/plan/localDate';
 import type { PlanEntry, Slot } from '@/domain/plan/planEntry';
-import { createSessionAsPlanned } from '@/domain/session/createSessionAsPlanned';
 import type { Session } from '@/domain/session/session';
+import { createSegmentResultAsPlanned, createSessionItems } from '@/domain/session/sessionResults';
+import { compileTimeline } from '@/domain/template/compileTimeline';
+import { getTimelineTotals } from '@/domain/template/segment';
 import type { Template, TemplateDefinition } from '@/domain/template/template';
 
 export interface ScenarioData {
@@ -34,9 +36,31 @@ export function buildTemplate(id: string, definition: TemplateDefinition): Templ
   return { id, definition, isDeleted: false, enrollmentId: null, ...timestamps };
 }
 
+/** The session of a user who completed `template` exactly as planned. */
 export function buildSession(template: Template, date: LocalDate, slot: Slot = 'morning'): Session {
   const startedAt = parseLocalDate(date).setHours(startHourBySlot[slot]);
-  return createSessionAsPlanned(`session-${date}-${slot}-${template.id}`, template, startedAt);
+  const timeline = compileTimeline(template.definition);
+  const { durationSec, distanceKm } = getTimelineTotals(timeline);
+  const segments = timeline.map(createSegmentResultAsPlanned);
+  const endedAt = startedAt + durationSec * 1000;
+  return {
+    id: `session-${date}-${slot}-${template.id}`,
+    templateId: template.id,
+    templateName: template.definition.name,
+    type: template.definition.type,
+    localDate: date,
+    startedAt,
+    endedAt,
+    updatedAt: endedAt,
+    activeSec: durationSec,
+    status: 'completed',
+    perceivedEffort: null,
+    note: null,
+    distanceKm,
+    isManualEntry: false,
+    items: createSessionItems(segments),
+    segments,
+  };
 }
 
 export function buildPlanEntry(

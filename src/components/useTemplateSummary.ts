@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { compileTimeline } from '@/domain/template/compileTimeline';
 import { getTimelineTotals, type Segment, type TimelineTotals } from '@/domain/template/segment';
 import type { TemplateDefinition } from '@/domain/template/template';
-import { formatDuration } from '@/domain/units/duration';
+import { formatDuration, roundToMinutes } from '@/domain/units/duration';
 import { joinDetails } from '@/i18n/joinDetails';
 
 import { useUnitFormatters } from './useUnitFormatters';
@@ -44,7 +44,7 @@ export function useTemplateSummary(definition: TemplateDefinition): TemplateSumm
 
   const typeName = t(`workout.types.${definition.type}`);
   const durationText = totals.isApproximate
-    ? t('workout.aboutMinutes', { count: Math.max(1, Math.round(totals.durationSec / 60)) })
+    ? t('workout.aboutMinutes', { count: roundToMinutes(totals.durationSec) })
     : formatDuration(totals.durationSec);
   const detailText = getDetailText();
   const subtitle = joinDetails(typeName, durationText, detailText);

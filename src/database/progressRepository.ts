@@ -9,17 +9,17 @@ import { selectSessions } from './sessionRows';
 import { newestSessionFirstClause } from './sessionTables';
 
 // These select the same sets and values as `getSetMaxima` does for an unsaved session.
-const isExerciseSet = 'exercise_id = ? AND is_completed = 1 AND actual_rep_count IS NOT 0';
+const exerciseSetCondition = 'exercise_id = ? AND is_completed = 1 AND actual_rep_count IS NOT 0';
 const exerciseSetsClauses = `
-  FROM session_segments JOIN sessions ON sessions.id = session_id WHERE ${isExerciseSet}`;
-const setDurationSec = 'iif(planned_rep_count IS NULL, longest_attempt_sec, NULL)';
+  FROM session_segments JOIN sessions ON sessions.id = session_id WHERE ${exerciseSetCondition}`;
+const timedSetDurationExpression = 'iif(planned_rep_count IS NULL, longest_attempt_sec, NULL)';
 const setMaximaColumns = `max(actual_weight_kg) AS weightKg, max(actual_rep_count) AS repCount,
-  max(${setDurationSec}) AS durationSec`;
+  max(${timedSetDurationExpression}) AS durationSec`;
 
 /** Reads sessions newest first and stops at the limit, instead of sorting every set. */
 const latestSessionIdsQuery = `
   SELECT id FROM sessions
-  WHERE EXISTS (SELECT 1 FROM session_segments WHERE session_id = sessions.id AND ${isExerciseSet})
+  WHERE EXISTS (SELECT 1 FROM session_segments WHERE session_id = sessions.id AND ${exerciseSetCondition})
   ${newestSessionFirstClause} LIMIT ?`;
 
 async function getLongestRunKm(executor: SqlExecutor, beforeMs: number): Promise<number | null> {
@@ -61,7 +61,7 @@ export async function findExerciseHistory(
     : 'weightKg DESC, repCount DESC, durationSec DESC';
   const [bestSet] = await executor.execute<DatedSetValues>(
     `SELECT local_date AS localDate, actual_weight_kg AS weightKg, actual_rep_count AS repCount,
-       ${setDurationSec} AS durationSec
+       ${timedSetDurationExpression} AS durationSec
      ${exerciseSetsClauses} ORDER BY ${bestSetOrder}, started_at LIMIT 1`,
     [exerciseId],
   );

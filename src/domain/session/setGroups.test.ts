@@ -39,7 +39,15 @@ test('a skipped repetition set has no actual result', () => {
 });
 
 test('a skipped timed set shows the time spent in it', () => {
-  const { segments } = buildExerciseSession('plank', date, { ...skippedResult, actualSec: 11 });
+  const result = { isCompleted: false, actualSec: 11, longestAttemptSec: 11 };
+  const { segments } = buildExerciseSession('plank', date, result);
 
   expect(groupActualSets(segments)).toMatchObject([{ setCount: 1, durationSec: 11 }]);
+});
+
+test('a restarted hold shows its longest attempt', () => {
+  const result = { actualSec: 75, longestAttemptSec: 45 };
+  const { segments } = buildExerciseSession('plank', date, result);
+
+  expect(groupActualSets(segments)).toMatchObject([{ durationSec: 45 }]);
 });

@@ -46,6 +46,11 @@ export function groupPlannedSets(segments: readonly SessionSegment[]): SetGroup[
   );
 }
 
+/** A restarted exercise counts its longest attempt. An interval counts all, as its distance does. */
+function getActualDurationSec(segment: SessionSegment): number {
+  return segment.exerciseId === null ? segment.actualSec : segment.longestAttemptSec;
+}
+
 /** Includes the time spent in a skipped timed set. A skipped repetition set has no result. */
 export function groupActualSets(segments: readonly SessionSegment[]): SetGroup[] {
   return groupEqualSets(
@@ -53,7 +58,7 @@ export function groupActualSets(segments: readonly SessionSegment[]): SetGroup[]
       .filter((set) => set.isCompleted || (set.plannedRepCount === null && set.actualSec > 0))
       .map((segment) => ({
         repCount: segment.actualRepCount,
-        durationSec: segment.plannedRepCount === null ? segment.actualSec : null,
+        durationSec: segment.plannedRepCount === null ? getActualDurationSec(segment) : null,
         weightKg: segment.actualWeightKg,
         speedKmh: segment.actualSpeedKmh,
         inclinePct: segment.actualInclinePct,

@@ -1,4 +1,5 @@
 import type { LocalDate } from '../plan/localDate';
+import { roundToMinutes } from '../units/duration';
 
 export interface WeekTotals {
   weekStart: LocalDate;
@@ -7,7 +8,6 @@ export interface WeekTotals {
   distanceKm: number;
 }
 
-/** Rounded to whole minutes, but at least 1 for a week with a session, so that it is not empty. */
 export function getActiveMinutes({ activeSec, sessionCount }: WeekTotals): number {
-  return sessionCount === 0 ? 0 : Math.max(1, Math.round(activeSec / 60));
+  return sessionCount === 0 ? 0 : roundToMinutes(activeSec);
 }

@@ -1,4 +1,4 @@
-import { formatDuration, parseDurationSec } from './duration';
+import { formatDuration, parseDurationSec, roundToMinutes } from './duration';
 
 test.each([
   [0, '0:00'],
@@ -22,4 +22,12 @@ test.each([
   ['', '', null],
 ])('parseDurationSec reads %j minutes and %j seconds as %s', (minutes, seconds, expectedSec) => {
   expect(parseDurationSec({ minutes, seconds }, { min: 5, max: 3600 })).toBe(expectedSec);
+});
+
+test.each([
+  [10, 1],
+  [255, 4],
+  [270, 5],
+])('%i s round to %i min', (durationSec, expectedMinutes) => {
+  expect(roundToMinutes(durationSec)).toBe(expectedMinutes);
 });

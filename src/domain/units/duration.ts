@@ -41,3 +41,8 @@ export function parseDurationSec(text: DurationText, rangeSec: NumberRange): num
   const durationSec = minutes * 60 + seconds;
   return isInRange(durationSec, rangeSec) ? durationSec : null;
 }
+
+/** At least 1, so that a short duration does not read as none. */
+export function roundToMinutes(durationSec: number): number {
+  return Math.max(1, Math.round(durationSec / 60));
+}

@@ -64,6 +64,12 @@ test('the workouts of both slots can be started', async () => {
   expect(screen.getByRole('button', { name: 'Start Classic Tabata' })).toBeOnTheScreen();
 });
 
+test('the duration of today’s repetition workout is an estimate in whole minutes', async () => {
+  await renderApp({ templates, planEntries: [buildPlanEntry(legsTemplate, today)] });
+
+  expect(screen.getByLabelText('about 4 min')).toHaveTextContent(/^about\s*4\s*min$/);
+});
+
 test.each(['Start Classic Tabata', 'Quick start Classic Tabata'])(
   '"%s" completes the day’s only entry',
   async (buttonName) => {

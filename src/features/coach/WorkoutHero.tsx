@@ -4,13 +4,47 @@ import { useTranslation } from 'react-i18next';
 
 import { useTemplateSummary } from '@/components/useTemplateSummary';
 import { WorkoutProfile } from '@/components/WorkoutProfile';
+import type { TimelineTotals } from '@/domain/template/segment';
 import type { TemplateDefinition } from '@/domain/template/template';
-import { formatDuration } from '@/domain/units/duration';
+import { formatDuration, roundToMinutes } from '@/domain/units/duration';
 import { joinDetails } from '@/i18n/joinDetails';
 import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/Flex';
 import { Text } from '@/ui/Text';
 import { useIsNarrowLayout } from '@/ui/useIsNarrowLayout';
+
+/** The name beside the duration needs the width more. */
+const maxDurationFontScale = 1.2;
+
+function DurationAffix({ text }: { text: string }): ReactElement {
+  return (
+    <Text variant="secondary" color="textMuted" maxFontSizeMultiplier={maxDurationFontScale}>
+      {text}
+    </Text>
+  );
+}
+
+/** "18:00" or "about 4 min", with the number enlarged. */
+function DurationFigure({
+  totals,
+  label,
+}: {
+  totals: TimelineTotals;
+  label: string;
+}): ReactElement {
+  const { durationSec, isApproximate } = totals;
+  const { t } = useTranslation();
+  const variant = useIsNarrowLayout() ? 'figure' : 'statistic';
+  return (
+    <Row accessible role="group" aria-label={label} gap="xs" align="baseline">
+      {isApproximate && <DurationAffix text={t('coach.estimatePrefix')} />}
+      <Text variant={variant} maxFontSizeMultiplier={maxDurationFontScale}>
+        {isApproximate ? roundToMinutes(durationSec) : formatDuration(durationSec)}
+      </Text>
+      {isApproximate && <DurationAffix text={t('workout.minutesUnit')} />}
+    </Row>
+  );
+}
 
 interface WorkoutHeroProps {
   definition: TemplateDefinition;
@@ -21,7 +55,6 @@ interface WorkoutHeroProps {
 export function WorkoutHero({ definition, onStart }: WorkoutHeroProps): ReactElement {
   const { t } = useTranslation();
   const { segments, totals, typeName, durationText, detailText } = useTemplateSummary(definition);
-  const durationVariant = useIsNarrowLayout() ? 'figure' : 'statistic';
   return (
     <Column gap="md">
       <Row gap="md">
@@ -31,9 +64,7 @@ export function WorkoutHero({ definition, onStart }: WorkoutHeroProps): ReactEle
             {joinDetails(typeName, detailText)}
           </Text>
         </Column>
-        <Text variant={durationVariant} aria-label={durationText} maxFontSizeMultiplier={1.2}>
-          {`${totals.isApproximate ? '~' : ''}${formatDuration(totals.durationSec)}`}
-        </Text>
+        <DurationFigure totals={totals} label={durationText} />
       </Row>
       <WorkoutProfile segments={segments} height={48} />
       <Button

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getLocalDate } from '@/domain/plan/localDate';
+import { hasKnownStartTime } from '@/domain/session/hasKnownStartTime';
 import type { SessionHeader } from '@/domain/session/session';
 import { joinDetails } from '@/i18n/joinDetails';
 import { useDateFormatters } from '@/i18n/useDateFormatters';
@@ -11,9 +11,7 @@ import { Text } from '@/ui/Text';
 export function SessionTitle({ session }: { session: SessionHeader }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatters();
-  const { templateName, localDate, startedAt, isManualEntry } = session;
-  // After travel, the start can fall on another date in the phone's current time zone.
-  const hasStartTime = !isManualEntry && getLocalDate(startedAt) === localDate;
+  const { templateName, localDate, startedAt } = session;
   const dateText = t('history.detail.dateWithYear', {
     date: formatDate(localDate, 'weekdayMonthDay'),
     year: formatDate(localDate, 'year'),
@@ -21,7 +19,7 @@ export function SessionTitle({ session }: { session: SessionHeader }): ReactElem
   return (
     <Column gap="xs">
       <Text variant="label" color="textMuted">
-        {joinDetails(dateText, hasStartTime ? formatDate(startedAt, 'time') : null)}
+        {joinDetails(dateText, hasKnownStartTime(session) ? formatDate(startedAt, 'time') : null)}
       </Text>
       <Text variant="largeHeading" role="heading">
         {templateName}

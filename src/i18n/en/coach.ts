@@ -7,10 +7,11 @@ export const coach = {
   quickStartLabel: 'Quick start {{name}}',
   lastSession: 'Last session',
   emptySlot: 'Nothing planned',
+  estimatePrefix: 'about',
   upNext: 'Up next',
   firstWorkout: {
     title: 'Try it now — no setup needed',
-    description: 'Pick any move: 20 seconds on, 10 seconds off.',
+    description: 'Pick any move: 20 seconds on, 10\u00A0seconds\u00A0off.',
   },
   setup: {
     title: 'Make it your own',

@@ -9,6 +9,7 @@ export const coach: typeof english = {
   quickStartLabel: '{{name}} 바로 시작',
   lastSession: '최근 운동',
   emptySlot: '계획 없음',
+  estimatePrefix: '약',
   upNext: '다음 운동',
   firstWorkout: {
     title: '설정 없이 바로 해 보세요',

@@ -61,6 +61,10 @@ test('has the effort and cadence of a cycling interval', () => {
   expect(rows[3]).toMatchObject({ intensity: 'Sprint', cadence: '110', actualSec: '45' });
 });
 
+test('has no intensity for a strength set', () => {
+  expect(exportRows(legsSession)[0].intensity).toBe('');
+});
+
 test('marks a skipped set', () => {
   const segments = legsSession.segments.with(0, { ...legsSession.segments[0], isCompleted: false });
 
@@ -81,6 +85,10 @@ test('has one row for a session without segments', () => {
 
 test('omits the assumed start time of a manual entry', () => {
   expect(exportRows({ ...legsSession, isManualEntry: true })[0].startTime).toBe('');
+});
+
+test('omits a start time that falls on another date after travel', () => {
+  expect(exportRows({ ...legsSession, localDate: '2027-01-15' })[0].startTime).toBe('');
 });
 
 test('converts speeds to the distance unit', () => {

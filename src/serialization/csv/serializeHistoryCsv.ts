@@ -3,6 +3,7 @@ import { unparse } from 'papaparse';
 
 import { getExercise } from '@/domain/exercise/catalog';
 import type { Language } from '@/domain/language';
+import { hasKnownStartTime } from '@/domain/session/hasKnownStartTime';
 import type { Session, SessionSegment, SessionStatus } from '@/domain/session/session';
 import type { Intensity, SegmentKind } from '@/domain/template/segment';
 import type { TemplateType } from '@/domain/template/template';
@@ -43,15 +44,12 @@ function toWeightCell(weightKg: number | null, unit: WeightUnit): number | null 
 
 function getSegmentCells(
   segment: SessionSegment,
-  setNumber: number,
   { language, distanceUnit, weightUnit, labels }: HistoryCsvOptions,
 ): Cells {
   const { exerciseId, kind } = segment;
   return {
     item: exerciseId === null ? labels.segmentKinds[kind] : getExercise(exerciseId).name[language],
-    setNumber,
     result: labels.statuses[segment.isCompleted ? 'completed' : 'skipped'],
-    intensity: labels.intensities[segment.intensity],
     plannedSec: segment.plannedRepCount === null ? segment.plannedSec : null,
     actualSec: segment.actualSec,
     plannedRepCount: segment.plannedRepCount,
@@ -67,14 +65,16 @@ function getSegmentCells(
   };
 }
 
-function listSetCells(segments: readonly SessionSegment[], options: HistoryCsvOptions): Cells[] {
+function listSetCells({ type, segments }: Session, options: HistoryCsvOptions): Cells[] {
   const setCountByItemIndex = new Map<number, number>();
   return segments
     .filter((segment) => segment.kind !== 'rest')
     .map((segment) => {
       const setNumber = (setCountByItemIndex.get(segment.itemIndex) ?? 0) + 1;
       setCountByItemIndex.set(segment.itemIndex, setNumber);
-      return getSegmentCells(segment, setNumber, options);
+      // For the other types, the intensity only colours the profile chart.
+      const intensity = type === 'cycling' ? options.labels.intensities[segment.intensity] : null;
+      return { ...getSegmentCells(segment, options), setNumber, intensity };
     });
 }
 
@@ -82,7 +82,7 @@ function listSetCells(segments: readonly SessionSegment[], options: HistoryCsvOp
 function listSessionRows(session: Session, options: HistoryCsvOptions): Cells[] {
   const identityCells: Cells = {
     date: session.localDate,
-    startTime: session.isManualEntry ? null : lightFormat(session.startedAt, 'HH:mm'),
+    startTime: hasKnownStartTime(session) ? lightFormat(session.startedAt, 'HH:mm') : null,
     workout: session.templateName,
     type: options.labels.types[session.type],
   };
@@ -93,7 +93,7 @@ function listSessionRows(session: Session, options: HistoryCsvOptions): Cells[] 
     perceivedEffort: session.perceivedEffort,
     note: session.note,
   };
-  const [firstSetCells = {}, ...otherSetCells] = listSetCells(session.segments, options);
+  const [firstSetCells = {}, ...otherSetCells] = listSetCells(session, options);
   return [
     { ...identityCells, ...firstSetCells, ...totalCells },
     ...otherSetCells.map((setCells) => ({ ...identityCells, ...setCells })),
