@@ -63,7 +63,7 @@ function TrendChart({ sessionMaxima }: { sessionMaxima: DatedSetValues[] }): Rea
   const measures = setMeasures.filter((key) =>
     sessionMaxima.some((maxima) => maxima[key] !== null),
   );
-  const measure = selectedMeasure ?? measures[0] ?? 'repCount';
+  const measure = measures.find((key) => key === selectedMeasure) ?? measures[0] ?? 'repCount';
 
   const columns = sessionMaxima.flatMap(({ localDate, [measure]: value }) => {
     if (value === null) return [];

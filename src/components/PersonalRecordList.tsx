@@ -10,7 +10,7 @@ import { useLanguage } from '@/i18n/useLanguage';
 import { usePreviousMaxima } from '@/queries/progress';
 import { Card } from '@/ui/Card';
 import { Column, Row } from '@/ui/Flex';
-import { Icon } from '@/ui/Icon';
+import { IconHeading } from '@/ui/IconHeading';
 import { Text } from '@/ui/Text';
 
 import { MeasureFigure } from './MeasureFigure';
@@ -49,12 +49,7 @@ export function PersonalRecordList({ session }: { session: Session }): ReactElem
   if (records.length === 0) return null;
   return (
     <Card>
-      <Row gap="sm">
-        <Icon icon={Trophy} size={18} color="accentText" />
-        <Text variant="secondaryStrong" color="accentText" role="heading">
-          {t('progress.records.title', { count: records.length })}
-        </Text>
-      </Row>
+      <IconHeading icon={Trophy} title={t('progress.records.title', { count: records.length })} />
       {records.map((record) => (
         <PersonalRecordRow key={`${record.exerciseId}-${record.measure}`} record={record} />
       ))}

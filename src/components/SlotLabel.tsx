@@ -5,9 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Slot } from '@/domain/plan/planEntry';
-import { Row } from '@/ui/Flex';
-import { Icon } from '@/ui/Icon';
-import { Text } from '@/ui/Text';
+import { IconHeading } from '@/ui/IconHeading';
 import type { ColorName } from '@/ui/tokens';
 
 export const slotAppearances: Record<Slot, { icon: LucideIcon; color: ColorName }> = {
@@ -17,12 +15,5 @@ export const slotAppearances: Record<Slot, { icon: LucideIcon; color: ColorName 
 
 export function SlotLabel({ slot }: { slot: Slot }): ReactElement {
   const { t } = useTranslation();
-  return (
-    <Row gap="sm">
-      <Icon {...slotAppearances[slot]} size={18} />
-      <Text variant="secondaryStrong" role="heading">
-        {t(`workout.slots.${slot}`)}
-      </Text>
-    </Row>
-  );
+  return <IconHeading {...slotAppearances[slot]} title={t(`workout.slots.${slot}`)} />;
 }

@@ -4,6 +4,7 @@ import type { RecordMeasure } from '@/domain/session/personalRecords';
 import { formatSessionDistance } from '@/domain/session/sessionDistance';
 import { formatDuration } from '@/domain/units/duration';
 import { formatWeightValue } from '@/domain/units/weight';
+import { appendUnit } from '@/i18n/appendUnit';
 import { useSettings } from '@/queries/settings';
 
 interface MeasureParts {
@@ -40,7 +41,7 @@ export function useMeasureFormatters(): MeasureFormatters {
     // Korean has no space before its counter.
     if (measure === 'repCount') return t('workout.repCount', { count: value });
     const { valueText, unit } = formatMeasureParts(measure, value);
-    return unit === null ? valueText : `${valueText} ${unit}`;
+    return unit === null ? valueText : appendUnit(valueText, unit);
   }
 
   return { formatMeasureParts, formatMeasure };

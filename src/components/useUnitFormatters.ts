@@ -4,6 +4,7 @@ import { roundToDigits } from '@/domain/units/numbers';
 import { getPaceSec } from '@/domain/units/pace';
 import { formatSpeedValue, speedUnitSymbols } from '@/domain/units/speed';
 import { formatWeightValue } from '@/domain/units/weight';
+import { appendUnit } from '@/i18n/appendUnit';
 import { useSettings } from '@/queries/settings';
 
 /** Each function converts to the user's unit and appends its symbol. */
@@ -20,13 +21,13 @@ export function useUnitFormatters(): UnitFormatters {
   const { distanceUnit, weightUnit } = useSettings();
   return {
     formatSpeed: (speedKmh) =>
-      `${formatSpeedValue(speedKmh, distanceUnit)} ${speedUnitSymbols[distanceUnit]}`,
+      appendUnit(formatSpeedValue(speedKmh, distanceUnit), speedUnitSymbols[distanceUnit]),
     formatPace: (speedKmh) =>
-      `${formatMinutesAndSeconds(getPaceSec(speedKmh, distanceUnit))} /${distanceUnit}`,
+      appendUnit(formatMinutesAndSeconds(getPaceSec(speedKmh, distanceUnit)), `/${distanceUnit}`),
     formatDistance: (distanceKm) =>
-      `${convertFromKm(distanceKm, distanceUnit).toFixed(1)} ${distanceUnit}`,
-    formatWeight: (weightKg) => `${formatWeightValue(weightKg, weightUnit)} ${weightUnit}`,
+      appendUnit(convertFromKm(distanceKm, distanceUnit).toFixed(1), distanceUnit),
+    formatWeight: (weightKg) => appendUnit(formatWeightValue(weightKg, weightUnit), weightUnit),
     formatIncline: (inclinePct) => `${roundToDigits(inclinePct, 1)}%`,
-    formatCadence: (cadenceRpm) => `${cadenceRpm} rpm`,
+    formatCadence: (cadenceRpm) => appendUnit(cadenceRpm, 'rpm'),
   };
 }

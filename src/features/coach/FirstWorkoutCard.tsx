@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useStartWorkout } from '@/activeWorkout/useStartWorkout';
 import { createDefaultTabata } from '@/domain/template/defaults';
 import { Card } from '@/ui/Card';
-import { Column, Row } from '@/ui/Flex';
-import { Icon } from '@/ui/Icon';
+import { IconHeading } from '@/ui/IconHeading';
 import { Text } from '@/ui/Text';
 
 import { WorkoutHero } from './WorkoutHero';
@@ -18,14 +17,7 @@ export function FirstWorkoutCard(): ReactElement {
   const definition = createDefaultTabata(t('workout.classicTabata'));
   return (
     <Card>
-      <Row gap="sm">
-        <Icon icon={Zap} size={18} color="accentText" />
-        <Column flex={1}>
-          <Text variant="secondaryStrong" role="heading">
-            {t('coach.firstWorkout.title')}
-          </Text>
-        </Column>
-      </Row>
+      <IconHeading icon={Zap} title={t('coach.firstWorkout.title')} />
       <WorkoutHero
         definition={definition}
         onStart={() => startWorkout({ definition, templateId: null })}

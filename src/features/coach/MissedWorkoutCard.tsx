@@ -8,8 +8,8 @@ import type { LocalDate } from '@/domain/plan/localDate';
 import type { PlannedWorkout } from '@/domain/plan/planEntry';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { Column, Row } from '@/ui/Flex';
-import { Icon } from '@/ui/Icon';
+import { Row } from '@/ui/Flex';
+import { IconHeading } from '@/ui/IconHeading';
 import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
@@ -34,13 +34,8 @@ export function MissedWorkoutCard(props: MissedWorkoutCardProps): ReactElement {
   const scheduleText = useEntryScheduleText(workout.entry, today);
   return (
     <Card style={styles.card}>
-      <Row gap="sm">
-        <Icon icon={CalendarClock} size={18} color="accentText" />
-        <Column flex={1}>
-          <Text variant="secondaryStrong" role="heading">
-            {t('coach.missed.title')}
-          </Text>
-        </Column>
+      <Row gap="sm" justify="space-between">
+        <IconHeading icon={CalendarClock} title={t('coach.missed.title')} />
         {otherCount > 0 && (
           <Text variant="secondary" color="textMuted">
             {t('coach.missed.otherCount', { count: otherCount })}

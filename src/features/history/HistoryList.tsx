@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { TemplateTypeFilter } from '@/components/TemplateTypeFilter';
 import type { TemplateType } from '@/domain/template/template';
@@ -26,20 +25,19 @@ interface HistoryListProps {
   onEndReached: () => void;
 }
 
+/** Not a FlashList, which can throw when a filter or a deletion shrinks its data during layout. */
 export function HistoryList(props: HistoryListProps): ReactElement {
   const { items, type, onTypeChange, onEndReached } = props;
   const { t } = useTranslation();
   const today = useToday();
   return (
-    <FlashList
+    <FlatList
       data={items}
       keyExtractor={(item) => item.key}
-      getItemType={(item) => item.kind}
       renderItem={({ item }) => <HistoryListRow item={item} today={today} />}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
-      // The default would scroll the chart away when a filter or a new session changes row 0.
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={4}
       contentContainerStyle={useScreenPadding()}
       ListHeaderComponent={
         <Column gap="sm">

@@ -23,13 +23,14 @@ function listSessionLabels() {
     .map((row) => row.props.accessibilityLabel);
 }
 
-async function scrollListTo(y: number) {
-  fireEvent.scroll(screen.getByRole('radio', { name: 'All' }), {
-    nativeEvent: {
-      contentOffset: { x: 0, y },
-      contentSize: { width: 390, height: y + 2000 },
-      layoutMeasurement: { width: 390, height: 2000 },
-    },
+/** The test renderer has no layout, so the list gets its sizes from these events. */
+async function scrollListToEnd() {
+  const listChild = screen.getByRole('radio', { name: 'All' });
+  const layout = { width: 390, height: 800 };
+  const contentSize = { width: 390, height: 2400 };
+  fireEvent(listChild, 'contentSizeChange', contentSize.width, contentSize.height);
+  fireEvent.scroll(listChild, {
+    nativeEvent: { contentOffset: { x: 0, y: 1600 }, contentSize, layoutMeasurement: layout },
   });
   await waitUntilIdle();
 }
@@ -86,10 +87,11 @@ test('scrolling to the end loads the next page', async () => {
     sessions: [...firstPageSessions, buildSession(tabataTemplate, '2027-01-11')],
   });
 
-  await scrollListTo(1100);
-  await scrollListTo(1200);
+  // The list reports its end only once the first scroll event has rendered its last row.
+  await scrollListToEnd();
+  await scrollListToEnd();
 
-  expect(listSessionLabels()).toContain('Classic Tabata, 3:50');
+  expect(await screen.findByText('Classic Tabata')).toBeOnTheScreen();
 });
 
 test('the type filter limits the list', async () => {

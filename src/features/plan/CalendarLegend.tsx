@@ -28,16 +28,23 @@ export function CalendarLegend(): ReactElement {
   const { t } = useTranslation();
   return (
     <Row aria-hidden justify="center" wraps style={styles.legend}>
-      {slots.map((slot) => (
-        <LegendItem key={slot} title={t(`workout.slots.${slot}`)}>
-          <Dot color={slotAppearances[slot].color} size={slotDotSize} />
+      <Row gap="md">
+        {slots.map((slot) => (
+          <LegendItem key={slot} title={t(`workout.slots.${slot}`)}>
+            <Dot color={slotAppearances[slot].color} size={slotDotSize} />
+          </LegendItem>
+        ))}
+      </Row>
+      <Row gap="md">
+        <LegendItem title={t('plan.calendar.completions.partial')}>
+          <DayTick isFull={false} />
         </LegendItem>
-      ))}
-      <LegendItem title={t('plan.calendar.completions.full')}>
-        <DayTick isFull />
-      </LegendItem>
+        <LegendItem title={t('plan.calendar.completions.full')}>
+          <DayTick isFull />
+        </LegendItem>
+      </Row>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ legend: { columnGap: spacing.lg } });
+const styles = StyleSheet.create({ legend: { columnGap: spacing.md, rowGap: spacing.xs } });

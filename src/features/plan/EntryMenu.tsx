@@ -31,7 +31,7 @@ export function EntryMenu({ workout, today, onSelect, onClose }: EntryMenuProps)
     moveToDay: { title: t('plan.actions.moveToDay'), icon: CalendarDays },
     repeat: { title: t('plan.actions.repeat'), icon: Repeat },
     remove: {
-      title: t('common.remove'),
+      title: t('plan.actions.remove'),
       subtitle: workout.session === null ? undefined : t('plan.actions.removeDoneHint'),
       icon: Trash2,
       isDestructive: true,

@@ -90,6 +90,7 @@ export const backup = {
     message:
       'Your templates, plan, history and settings will be removed from this phone. This can’t be undone.',
     backUpFirst: 'Create a backup first',
+    checkBackup: 'Before you erase, check that your backup file was saved where you can find it.',
     confirm: 'Erase everything',
     progress: 'Erasing…',
     failed: 'Erasing didn’t finish. Check your phone’s free storage and try again.',

@@ -1,7 +1,6 @@
 export const history = {
   title: 'History',
   addPastWorkout: 'Add past workout',
-  markAsDone: 'Mark as done',
   empty: {
     title: 'No sessions recorded yet.',
     message: 'Finish a workout and it appears here, along with your weekly totals.',

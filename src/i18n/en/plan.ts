@@ -34,6 +34,7 @@ export const plan = {
     moveToSlot: { morning: 'Move to morning', afternoon: 'Move to afternoon' },
     moveToDay: 'Move to another day',
     repeat: 'Repeat weekly',
+    remove: 'Remove',
     removeFollowing: 'Remove this and following',
     removeFollowingHint: 'Workouts you’ve done stay in the plan',
     removeDoneHint: 'The session stays in History',

@@ -90,6 +90,7 @@ export const backup: typeof english = {
     title: '모든 데이터를 삭제할까요?',
     message: '템플릿, 계획, 기록, 설정이 이 휴대폰에서 모두 지워져요. 되돌릴 수 없어요.',
     backUpFirst: '먼저 백업 만들기',
+    checkBackup: '삭제하기 전에 백업 파일이 잘 저장됐는지 꼭 확인해 주세요.',
     confirm: '모두 삭제',
     progress: '삭제 중…',
     failed: '삭제를 마치지 못했어요. 휴대폰 저장 공간을 확인하고 다시 시도해 주세요.',

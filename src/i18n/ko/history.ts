@@ -3,7 +3,6 @@ import type { history as english } from '../en/history';
 export const history: typeof english = {
   title: '기록',
   addPastWorkout: '지난 운동 추가',
-  markAsDone: '완료로 표시',
   empty: {
     title: '아직 운동 기록이 없어요.',
     message: '운동을 마치면 주간 합계와 함께 여기에 모여요.',

@@ -36,6 +36,7 @@ export const plan: typeof english = {
     moveToSlot: { morning: '오전으로 옮기기', afternoon: '오후로 옮기기' },
     moveToDay: '다른 날로 옮기기',
     repeat: '매주 반복',
+    remove: '계획에서 빼기',
     removeFollowing: '이후 반복까지 모두 빼기',
     removeFollowingHint: '이미 한 운동은 계획에 남아요',
     removeDoneHint: '운동 기록은 그대로 남아요',

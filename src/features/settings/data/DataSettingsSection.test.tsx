@@ -69,6 +69,14 @@ test('erasing is disabled while the offered backup is in progress', async () => 
   expect(screen.getByRole('button', { name: 'Erase everything' })).toBeDisabled();
 });
 
+test('after the offered backup, the confirmation asks to check that the file was saved', async () => {
+  await openEraseSheet();
+
+  await pressButton('Create a backup first');
+
+  expect(screen.getByText(/check that your backup file was saved/)).toBeOnTheScreen();
+});
+
 test('backup, erase and restore reproduce every row', async () => {
   const app = await openEraseSheet();
   await pressButton('Create a backup first');

@@ -2,6 +2,7 @@ import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSettings } from '@/queries/settings';
 import { Button } from '@/ui/Button';
 import { FieldError } from '@/ui/FieldError';
 import { IconTile } from '@/ui/IconTile';
@@ -25,6 +26,7 @@ export function EraseSheet(props: EraseSheetProps): ReactElement {
   const { t } = useTranslation();
   const backupExport = useBackupExport();
   const lastBackupLabel = useLastBackupLabel();
+  const { lastBackupAt } = useSettings();
   const isBusy = isErasing || backupExport.isPending;
 
   function handleClose(): void {
@@ -66,6 +68,10 @@ export function EraseSheet(props: EraseSheetProps): ReactElement {
         leading={<IconTile icon={DatabaseBackup} color="accentText" />}
         onPress={handleBackupPress}
       />
+      {/* A canceled share sheet also sets `lastBackupAt`, so the file may not exist. */}
+      {lastBackupAt !== null && (
+        <Text variant="secondaryStrong">{t('backup.erase.checkBackup')}</Text>
+      )}
     </Sheet>
   );
 }
