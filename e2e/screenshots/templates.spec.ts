@@ -64,10 +64,15 @@ test('program templates', async ({
   await pressButton(programName);
   await pressButton(t('programs.setUp'));
   await pressButton(t('programs.setup.confirm'));
-  await page.getByRole('button', { name: t('programs.startNext') }).waitFor();
+  await pressButton(t('programs.leave.action'));
+  await pressButton(t('programs.leave.confirm'));
+  await page.getByText(t('programs.leave.done')).waitFor();
 
   await openApp();
   await openTab('Workout');
   await pressButton(programName);
   await captureState('templates-program');
+
+  await pressButton(t('templates.deletion.programAction'));
+  await captureState('templates-program-delete');
 });

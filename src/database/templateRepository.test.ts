@@ -86,7 +86,7 @@ describe('deleting a template on 2027-01-14', () => {
   test('counts the open entries from today on', async () => {
     const { database } = await createTestDatabase(data);
 
-    expect(await countUpcomingEntries(database, legsTemplate.id, '2027-01-14')).toBe(2);
+    expect(await countUpcomingEntries(database, [legsTemplate.id], '2027-01-14')).toBe(2);
   });
 
   test('keeps only past and completed entries', async () => {

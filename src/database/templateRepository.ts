@@ -62,18 +62,18 @@ export async function updateTemplate(
   });
 }
 
-const upcomingEntriesClauses =
-  'FROM plan_entries WHERE template_id = ? AND date >= ? AND session_id IS NULL';
+const upcomingEntriesClauses = `FROM plan_entries
+  WHERE template_id ${inJsonArray} AND date >= ? AND session_id IS NULL`;
 
-/** The number of plan entries that `deleteTemplate` would remove on `today`. */
+/** The number of plan entries that `deleteTemplates` would remove on `today`. */
 export async function countUpcomingEntries(
   executor: SqlExecutor,
-  templateId: string,
+  templateIds: readonly string[],
   today: LocalDate,
 ): Promise<number> {
   const [row] = await executor.execute<{ entryCount: number }>(
     `SELECT count(*) AS entryCount ${upcomingEntriesClauses}`,
-    [templateId, today],
+    [JSON.stringify(templateIds), today],
   );
   return row?.entryCount ?? 0;
 }
@@ -83,9 +83,19 @@ export async function deleteTemplate(
   { transaction, nowMs }: WriteContext,
   templateId: string,
 ): Promise<void> {
-  await transaction.execute(`DELETE ${upcomingEntriesClauses}`, [templateId, getLocalDate(nowMs)]);
+  await transaction.execute(`DELETE ${upcomingEntriesClauses}`, [
+    JSON.stringify([templateId]),
+    getLocalDate(nowMs),
+  ]);
   await transaction.execute('UPDATE templates SET is_deleted = 1, updated_at = ? WHERE id = ?', [
     nowMs,
     templateId,
   ]);
+}
+
+export async function deleteTemplates(
+  context: WriteContext,
+  templateIds: readonly string[],
+): Promise<void> {
+  for (const templateId of templateIds) await deleteTemplate(context, templateId);
 }

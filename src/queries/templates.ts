@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import {
   countUpcomingEntries,
   createTemplate,
-  deleteTemplate,
+  deleteTemplates,
   findTemplate,
   listTemplates,
   updateTemplate,
@@ -30,11 +30,11 @@ export function useTemplate(templateId: string | null): UseQueryResult<Template 
 }
 
 export function useUpcomingEntryCount(
-  templateId: string,
+  templateIds: readonly string[],
   today: LocalDate,
 ): UseQueryResult<number> {
-  return useDatabaseQuery(['upcomingEntryCount', templateId, today], (executor) =>
-    countUpcomingEntries(executor, templateId, today),
+  return useDatabaseQuery(['upcomingEntryCount', templateIds, today], (executor) =>
+    countUpcomingEntries(executor, templateIds, today),
   );
 }
 
@@ -50,6 +50,6 @@ export function useUpdateTemplate(
   return useDatabaseMutation(updateTemplate, options);
 }
 
-export function useDeleteTemplate(): DatabaseMutation<string> {
-  return useDatabaseMutation(deleteTemplate);
+export function useDeleteTemplates(): DatabaseMutation<readonly string[]> {
+  return useDatabaseMutation(deleteTemplates);
 }

@@ -27,7 +27,12 @@ import {
 import { restoreBackup } from '@/database/restoreRepository';
 import { correctSession, deleteSession, saveSession } from '@/database/sessionRepository';
 import { updateSettings } from '@/database/settingsRepository';
-import { createTemplate, deleteTemplate, updateTemplate } from '@/database/templateRepository';
+import {
+  createTemplate,
+  deleteTemplate,
+  deleteTemplates,
+  updateTemplate,
+} from '@/database/templateRepository';
 import { createPlayerState } from '@/domain/player/playerState';
 import { reducePlayer } from '@/domain/player/reducePlayer';
 import { getDefaultSchedule } from '@/domain/program/programSchedule';
@@ -62,6 +67,7 @@ const repositoryWrites = [
   [createTemplate, hillRideTemplate.definition],
   [updateTemplate, { id: 'korean', definition: fullBodyTemplate.definition }],
   [deleteTemplate, 'tabata'],
+  [deleteTemplates, ['tabata']],
   [addLibraryTemplate, fullBodyTemplate.definition],
   [addPlanEntry, { date: '2027-01-20', slot: 'morning', templateId: 'korean' }],
   [movePlanEntry, { id: 'open', date: '2027-01-20', slot: 'morning' }],

@@ -12,6 +12,7 @@ import {
 } from '@dev/scenarios/sampleTemplates';
 import { openTemplateList, selectMenuAction } from '@test/support/templateActions';
 import { createTestDatabase } from '@test/support/testDatabase';
+import { createTestProgram } from '@test/support/testProgram';
 import { pressButton, selectOption } from '@test/support/userActions';
 
 function listTemplateNames() {
@@ -165,5 +166,27 @@ describe('the templates of a program', () => {
     await pressButton('Walk to run');
 
     expect(listTemplateNames()).toEqual(['Legs', 'Speed intervals']);
+  });
+
+  test('can be deleted together once the program is over', async () => {
+    const program = await createTestProgram();
+    await program.completeWorkouts(...program.initialEntries.keys());
+    await openTemplateList(program.getLaunchOptions());
+    await pressButton('Walk to run');
+
+    await pressButton('Delete these templates');
+    await pressButton('Delete 11 templates');
+
+    expect(screen.getByText('No templates yet')).toBeOnTheScreen();
+  });
+
+  test('cannot be deleted together while the program is active', async () => {
+    const program = await createTestProgram();
+    await openTemplateList(program.getLaunchOptions());
+
+    await pressButton('Walk to run');
+
+    expect(screen.getByText('11 templates · In progress')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Delete these templates' })).not.toBeOnTheScreen();
   });
 });

@@ -14,7 +14,8 @@ import { useTemplateActions } from './list/useTemplateActions';
 
 function LoadedTemplateList({ templates }: { templates: Template[] }): ReactElement {
   const { t } = useTranslation();
-  const { editTemplate, startTemplate, openMenu, sheet } = useTemplateActions(templates);
+  const { editTemplate, startTemplate, openMenu, requestDeletion, sheet } =
+    useTemplateActions(templates);
   const [typeFilter, setTypeFilter] = useState<TemplateType | null>(null);
   const matchingTemplates = useMemo(
     () =>
@@ -56,6 +57,7 @@ function LoadedTemplateList({ templates }: { templates: Template[] }): ReactElem
           onPress={editTemplate}
           onStart={startTemplate}
           onOpenMenu={openMenu}
+          onDeleteGroup={requestDeletion}
         />
       )}
       {sheet}

@@ -16,7 +16,7 @@ export const programs = {
   doneCount: '{{doneCount}} of {{workoutCount}} done',
   startNext: 'Start next workout',
   startEarly: 'Start next workout early',
-  finished: { title: 'Program finished', message: 'Its workouts are still in your templates.' },
+  finished: { title: 'Program finished', message: 'Every workout you did is in History.' },
   setUp: 'Set up this program',
   setUpAgain: 'Do it again',
   missed:

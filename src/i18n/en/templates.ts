@@ -22,6 +22,9 @@ export const templates = {
     messageWithEntries_other:
       'This also removes {{count}} entries from your upcoming plan. Your past sessions stay in History.',
     confirm: 'Delete template',
+    programAction: 'Delete these templates',
+    programTitle: 'Delete the templates of “{{name}}”?',
+    programConfirm: 'Delete {{count}} templates',
   },
   newTemplate: 'New template',
   typeDescriptions: {

@@ -24,6 +24,9 @@ export const templates: typeof english = {
     messageWithEntries_other:
       '예정된 계획 {{count}}개도 함께 삭제돼요. 지난 운동 기록은 그대로 남아요.',
     confirm: '템플릿 삭제',
+    programAction: '이 프로그램의 템플릿 삭제',
+    programTitle: '‘{{name}}’의 템플릿을 모두 삭제할까요?',
+    programConfirm: '템플릿 {{count}}개 삭제',
   },
   newTemplate: '새 템플릿',
   typeDescriptions: {

@@ -60,7 +60,7 @@ export const TemplateCard = memo(function TemplateCard({
 });
 
 const styles = StyleSheet.create({
-  menuSpacer: { width: spacing.md },
-  menuButton: { position: 'absolute', top: 18, right: spacing.xs },
+  menuSpacer: { width: spacing.lg },
+  menuButton: { position: 'absolute', top: 18, right: spacing.md },
   startButton: { position: 'absolute', right: spacing.md, bottom: spacing.lg },
 });

@@ -6,6 +6,7 @@ import { useTemplateGroups, type ProgramGroup } from '@/components/useTemplateGr
 import type { Template } from '@/domain/template/template';
 import { screenMargin, spacing } from '@/ui/tokens';
 
+import type { DeletionTarget } from './DeleteTemplatesSheet';
 import { ProgramGroupCard } from './ProgramGroupCard';
 import { TemplateCard } from './TemplateCard';
 
@@ -20,11 +21,13 @@ interface TemplateRowsProps {
   onPress: (template: Template) => void;
   onStart: (template: Template) => void;
   onOpenMenu: (template: Template) => void;
+  onDeleteGroup: (target: DeletionTarget) => void;
 }
 
 /** The user's own templates, then one row per program that expands to the program's templates. */
 export const TemplateRows = memo(function TemplateRows({
   templates,
+  onDeleteGroup,
   ...cardHandlers
 }: TemplateRowsProps): ReactElement {
   const { ownTemplates, programGroups } = useTemplateGroups(templates);
@@ -42,6 +45,7 @@ export const TemplateRows = memo(function TemplateRows({
             group={row}
             isExpanded={isExpanded}
             onPress={() => setExpandedEnrollmentId(isExpanded ? null : row.enrollmentId)}
+            onDelete={onDeleteGroup}
           />
         </View>
       );

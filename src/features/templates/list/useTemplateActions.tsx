@@ -8,17 +8,18 @@ import { useTranslation } from 'react-i18next';
 
 import { useStartWorkout } from '@/activeWorkout/useStartWorkout';
 import type { Template } from '@/domain/template/template';
-import { useCreateTemplate, useDeleteTemplate } from '@/queries/templates';
+import { useCreateTemplate, useDeleteTemplates } from '@/queries/templates';
 import { ActionSheet, type SheetAction } from '@/ui/ActionSheet';
 import { showToast } from '@/ui/toast';
 
 import { createUniqueName } from './createUniqueName';
-import { DeleteTemplateSheet } from './DeleteTemplateSheet';
+import { DeleteTemplatesSheet, type DeletionTarget } from './DeleteTemplatesSheet';
 
 interface TemplateActions {
   editTemplate: (template: Template) => void;
   startTemplate: (template: Template) => void;
   openMenu: (template: Template) => void;
+  requestDeletion: (target: DeletionTarget) => void;
   /** The open menu or confirmation. */
   sheet: ReactElement | null;
 }
@@ -28,9 +29,9 @@ export function useTemplateActions(templates: readonly Template[]): TemplateActi
   const navigation = useNavigation();
   const startWorkout = useStartWorkout();
   const creation = useCreateTemplate();
-  const deletion = useDeleteTemplate();
+  const deletion = useDeleteTemplates();
   const [menuTemplate, setMenuTemplate] = useState<Template | null>(null);
-  const [templateToDelete, setTemplateToDelete] = useState<Template | null>(null);
+  const [deletionTarget, setDeletionTarget] = useState<DeletionTarget | null>(null);
 
   const editTemplate = useCallback(
     ({ id, definition }: Template) =>
@@ -51,8 +52,8 @@ export function useTemplateActions(templates: readonly Template[]): TemplateActi
     );
   }
 
-  function deleteTemplate({ id, definition: { name } }: Template): void {
-    deletion.mutate(id, { onSuccess: () => showToast(t('templates.deleted', { name })) });
+  function deleteTemplates({ name, templateIds }: DeletionTarget): void {
+    deletion.mutate(templateIds, { onSuccess: () => showToast(t('templates.deleted', { name })) });
   }
 
   function getMenuActions(template: Template): SheetAction[] {
@@ -64,7 +65,8 @@ export function useTemplateActions(templates: readonly Template[]): TemplateActi
         title: t('common.delete'),
         icon: Trash,
         isDestructive: true,
-        onPress: () => setTemplateToDelete(template),
+        onPress: () =>
+          setDeletionTarget({ name: template.definition.name, templateIds: [template.id] }),
       },
     ];
   }
@@ -79,15 +81,21 @@ export function useTemplateActions(templates: readonly Template[]): TemplateActi
         />
       );
     }
-    if (templateToDelete === null) return null;
+    if (deletionTarget === null) return null;
     return (
-      <DeleteTemplateSheet
-        template={templateToDelete}
-        onConfirm={() => deleteTemplate(templateToDelete)}
-        onClose={() => setTemplateToDelete(null)}
+      <DeleteTemplatesSheet
+        target={deletionTarget}
+        onConfirm={() => deleteTemplates(deletionTarget)}
+        onClose={() => setDeletionTarget(null)}
       />
     );
   }
 
-  return { editTemplate, startTemplate, openMenu: setMenuTemplate, sheet: renderSheet() };
+  return {
+    editTemplate,
+    startTemplate,
+    openMenu: setMenuTemplate,
+    requestDeletion: setDeletionTarget,
+    sheet: renderSheet(),
+  };
 }

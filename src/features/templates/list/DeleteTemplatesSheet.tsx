@@ -1,28 +1,37 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Template } from '@/domain/template/template';
 import { useUpcomingEntryCount } from '@/queries/templates';
 import { useToday } from '@/services/useToday';
 import { ConfirmationSheet } from '@/ui/ConfirmationSheet';
 import { QueryContent } from '@/ui/QueryContent';
 import { Sheet } from '@/ui/Sheet';
 
-interface DeleteTemplateSheetProps {
-  template: Template;
+/** One template, or all templates of a program. */
+export interface DeletionTarget {
+  name: string;
+  templateIds: string[];
+}
+
+interface DeleteTemplatesSheetProps {
+  target: DeletionTarget;
   onConfirm: () => void;
   onClose: () => void;
 }
 
-/** Offers the deletion only once it can state how many plan entries go with the template. */
-export function DeleteTemplateSheet({
-  template,
+/** Offers the deletion only once it can state how many plan entries it removes. */
+export function DeleteTemplatesSheet({
+  target: { name, templateIds },
   onConfirm,
   onClose,
-}: DeleteTemplateSheetProps): ReactElement | null {
+}: DeleteTemplatesSheetProps): ReactElement | null {
   const { t } = useTranslation();
-  const entryCountQuery = useUpcomingEntryCount(template.id, useToday());
-  const title = t('templates.deletion.title', { name: template.definition.name });
+  const entryCountQuery = useUpcomingEntryCount(templateIds, useToday());
+  const count = templateIds.length;
+  const isSingle = count === 1;
+  const title = t(isSingle ? 'templates.deletion.title' : 'templates.deletion.programTitle', {
+    name,
+  });
 
   if (entryCountQuery.isPending) return null;
   if (entryCountQuery.isError) {
@@ -40,7 +49,11 @@ export function DeleteTemplateSheet({
           ? t('templates.deletion.message')
           : t('templates.deletion.messageWithEntries', { count: entryCountQuery.data })
       }
-      confirmTitle={t('templates.deletion.confirm')}
+      confirmTitle={
+        isSingle
+          ? t('templates.deletion.confirm')
+          : t('templates.deletion.programConfirm', { count })
+      }
       onConfirm={onConfirm}
       onClose={onClose}
     />
