@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { getPersonalSpeeds, type PersonalSpeeds } from '@/domain/library/personalSpeeds';
 import type { DistanceUnit } from '@/domain/units/distance';
-import { formatSpeedValue, parseSpeedKmh, speedUnitSymbols } from '@/domain/units/speed';
+import { speedUnitSymbols } from '@/domain/units/speed';
+import { formatSpeedInput, parseSpeedInput, type SpeedInput } from '@/domain/units/speedInput';
 import { formatSpeedRangeError } from '@/i18n/formatSpeedRangeError';
 import { useSavePersonalSpeeds } from '@/queries/programs';
 import { useSettings, useUpdateSettings } from '@/queries/settings';
@@ -19,31 +20,26 @@ import { DistanceUnitToggle } from './DistanceUnitToggle';
 
 const speedFields = ['walkSpeedKmh', 'easyRunSpeedKmh'] as const;
 
-/** The exact km/h value until the user edits the field, then text in the displayed unit. */
-type SpeedInput = number | string;
+type SpeedsForm = Record<keyof PersonalSpeeds, SpeedInput>;
 
-type SpeedsForm = Record<keyof PersonalSpeeds, SpeedInput> & { unit: DistanceUnit };
-
-function parseSpeedField(form: SpeedsForm, field: keyof PersonalSpeeds): number | null {
-  const input = form[field];
-  return typeof input === 'number' ? input : parseSpeedKmh(input, form.unit);
+function parseSpeeds(form: SpeedsForm, unit: DistanceUnit): PersonalSpeeds {
+  return {
+    walkSpeedKmh: parseSpeedInput(form.walkSpeedKmh, unit),
+    easyRunSpeedKmh: parseSpeedInput(form.easyRunSpeedKmh, unit),
+  };
 }
 
-function parseSpeeds(form: SpeedsForm): PersonalSpeeds | null {
-  const walkSpeedKmh = parseSpeedField(form, 'walkSpeedKmh');
-  const easyRunSpeedKmh = parseSpeedField(form, 'easyRunSpeedKmh');
-  if (walkSpeedKmh === null || easyRunSpeedKmh === null) return null;
-  return { walkSpeedKmh, easyRunSpeedKmh };
-}
-
-function validateSpeeds(form: SpeedsForm, t: TFunction): FormikErrors<SpeedsForm> {
-  const speeds = parseSpeeds(form);
-  if (speeds !== null && speeds.easyRunSpeedKmh <= speeds.walkSpeedKmh) {
+function validateSpeeds(
+  t: TFunction,
+  form: SpeedsForm,
+  unit: DistanceUnit,
+): FormikErrors<PersonalSpeeds> {
+  const speeds = parseSpeeds(form, unit);
+  if (speeds.easyRunSpeedKmh <= speeds.walkSpeedKmh) {
     return { easyRunSpeedKmh: t('library.speeds.orderError') };
   }
-  const message = formatSpeedRangeError(form.unit, t);
-  const invalidFields = speedFields.filter((field) => parseSpeedField(form, field) === null);
-  return Object.fromEntries(invalidFields.map((field) => [field, message]));
+  const invalidFields = speedFields.filter((field) => Number.isNaN(speeds[field]));
+  return Object.fromEntries(invalidFields.map((field) => [field, formatSpeedRangeError(unit, t)]));
 }
 
 interface PersonalSpeedsSheetProps {
@@ -57,12 +53,11 @@ export function PersonalSpeedsSheet({ onClose, onSaved }: PersonalSpeedsSheetPro
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
   const saveSpeeds = useSavePersonalSpeeds();
-  const { values, errors, isValid, setFieldValue, setValues, submitForm } = useFormik<SpeedsForm>({
-    initialValues: { ...getPersonalSpeeds(settings), unit: settings.distanceUnit },
-    validate: (form) => validateSpeeds(form, t),
+  const { distanceUnit } = settings;
+  const { values, setFieldValue, submitForm } = useFormik<SpeedsForm>({
+    initialValues: getPersonalSpeeds(settings),
     onSubmit: (form) => {
-      const speeds = parseSpeeds(form);
-      if (speeds === null) return;
+      const speeds = parseSpeeds(form, distanceUnit);
       saveSpeeds.mutate(speeds, {
         onSuccess: () => {
           onClose();
@@ -71,41 +66,42 @@ export function PersonalSpeedsSheet({ onClose, onSaved }: PersonalSpeedsSheetPro
       });
     },
   });
-
-  function changeUnit(unit: DistanceUnit): void {
-    updateSettings({ distanceUnit: unit });
-    void setValues({
-      unit,
-      walkSpeedKmh: parseSpeedField(values, 'walkSpeedKmh') ?? values.walkSpeedKmh,
-      easyRunSpeedKmh: parseSpeedField(values, 'easyRunSpeedKmh') ?? values.easyRunSpeedKmh,
-    });
-  }
-
-  function formatInput(input: SpeedInput): string {
-    return typeof input === 'number' ? formatSpeedValue(input, values.unit) : input;
-  }
+  // Formik would not validate again when only the unit changes.
+  const errors = validateSpeeds(t, values, distanceUnit);
+  const errorMessage = errors.walkSpeedKmh ?? errors.easyRunSpeedKmh;
 
   return (
     <Sheet
       title={t('library.speeds.title')}
       onClose={onClose}
-      footer={<Button title={t('common.save')} isDisabled={!isValid} onPress={submitForm} />}
+      footer={
+        <Button
+          title={t('common.save')}
+          isDisabled={errorMessage !== undefined}
+          onPress={submitForm}
+        />
+      }
     >
       <FieldRow>
         {speedFields.map((field) => (
           <NumberField
             key={field}
             title={t(`library.speeds.${field}`)}
-            unit={speedUnitSymbols[values.unit]}
+            unit={speedUnitSymbols[distanceUnit]}
             allowsDecimal
-            value={formatInput(values[field])}
-            onChange={(text) => void setFieldValue(field, text)}
+            value={formatSpeedInput(values[field], distanceUnit)}
+            onChange={(text) =>
+              void setFieldValue(field, { text, unit: distanceUnit } satisfies SpeedInput)
+            }
             errorMessage={errors[field]}
           />
         ))}
       </FieldRow>
-      <FieldError message={errors.walkSpeedKmh ?? errors.easyRunSpeedKmh} />
-      <DistanceUnitToggle value={values.unit} onChange={changeUnit} />
+      <FieldError message={errorMessage} />
+      <DistanceUnitToggle
+        value={distanceUnit}
+        onChange={(unit) => updateSettings({ distanceUnit: unit })}
+      />
       <Text variant="secondary" color="textMuted">
         {t('library.speeds.explanation')}
       </Text>
