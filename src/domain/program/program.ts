@@ -41,5 +41,5 @@ export function getProgramPosition(workoutIndex: number): ProgramPosition {
 
 /** Workout names recur every week, so the name of a program's template includes its week. */
 export function appendWeekNumber(name: LocalizedText, weekNumber: number): LocalizedText {
-  return { en: `${name.en} · Week ${weekNumber}`, ko: `${name.ko} · ${weekNumber}주 차` };
+  return { en: `${name.en} · Week ${weekNumber}`, ko: `${name.ko} · ${weekNumber}주차` };
 }

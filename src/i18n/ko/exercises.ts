@@ -8,9 +8,9 @@ export const exercises: typeof english = {
     message: '필터를 끄면 더 많은 동작을 볼 수 있어요.',
   },
   muscles: {
-    quads: '앞 허벅지',
+    quads: '허벅지 앞',
     glutes: '엉덩이',
-    hamstrings: '뒤 허벅지',
+    hamstrings: '허벅지 뒤',
     calves: '종아리',
     chest: '가슴',
     shoulders: '어깨',

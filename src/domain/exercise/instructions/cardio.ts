@@ -5,7 +5,7 @@ export const cardioInstructions = {
     steps: [
       {
         en: 'Stand with your feet together and your arms at your sides.',
-        ko: '두 발을 모으고 팔은 몸 옆에 내리고 서요.',
+        ko: '두 발을 모으고 서서 팔은 몸 옆에 내려요.',
       },
       {
         en: 'Jump your feet apart and swing your arms overhead.',
@@ -61,10 +61,10 @@ export const cardioInstructions = {
       },
       {
         en: 'Jump your feet back into a plank, keeping your arms straight.',
-        ko: '팔을 편 채 두 발을 뒤로 뛰어 몸을 일직선으로 만들어요.',
+        ko: '팔을 편 채 두 발을 한 번에 뒤로 뻗어 몸을 일직선으로 만들어요.',
       },
       {
-        en: 'Jump your feet back toward your hands.',
+        en: 'Jump your feet forward to your hands.',
         ko: '다시 뛰어 두 발을 손 가까이 가져와요.',
       },
       {

@@ -42,7 +42,7 @@ export const coreInstructions = {
     ],
     commonMistake: {
       en: 'Letting the hips sag or rise. End the hold when you can’t keep a straight line.',
-      ko: '엉덩이가 처지거나 솟기 쉬워요. 일직선이 무너지면 그만 내려오세요.',
+      ko: '엉덩이가 처지거나 솟기 쉬워요. 자세가 무너지면 멈추고 쉬세요.',
     },
     easierVariant: {
       en: 'Keep your knees on the floor, in a straight line from head to knees.',
@@ -65,12 +65,12 @@ export const coreInstructions = {
       },
       {
         en: 'Switch sides halfway through the set.',
-        ko: '세트의 절반이 지나면 반대쪽으로 바꿔요.',
+        ko: '시간이 절반쯤 지나면 반대쪽으로 바꿔요.',
       },
     ],
     commonMistake: {
       en: 'Sinking into the shoulder. Push the floor away with your forearm and keep your hips high.',
-      ko: '어깨에 몸을 기대며 주저앉기 쉬워요. 팔뚝으로 바닥을 밀어 골반을 높게 유지하세요.',
+      ko: '어깨가 무너지고 골반이 처지기 쉬워요. 팔뚝으로 바닥을 밀어 골반을 높게 유지하세요.',
     },
     easierVariant: {
       en: 'Bend your knees and keep the lower one on the floor.',

@@ -5,7 +5,7 @@ export const legInstructions = {
     steps: [
       {
         en: 'Stand with your feet shoulder-width apart, toes turned slightly out.',
-        ko: '발을 어깨너비로 벌리고 발끝은 살짝 바깥을 향하게 서요.',
+        ko: '발을 어깨너비로 벌리고 서요. 발끝은 살짝 바깥을 향해요.',
       },
       {
         en: 'Push your hips back and bend your knees, reaching your arms forward for balance.',
@@ -45,7 +45,7 @@ export const legInstructions = {
       },
       {
         en: 'Alternate legs. Each leg counts as one rep.',
-        ko: '다리를 번갈아 내디뎌요. 한쪽을 할 때마다 1회로 세요.',
+        ko: '다리를 번갈아 내디뎌요. 한쪽을 하면 1회예요.',
       },
     ],
     commonMistake: {
@@ -84,8 +84,8 @@ export const legInstructions = {
   wallSit: {
     steps: [
       {
-        en: 'Lean your back against a wall with your feet a long step in front of you.',
-        ko: '벽에 등을 기대고 두 발을 한 걸음 앞에 놓아요.',
+        en: 'Lean your back against a wall, with your feet hip-width apart and a step in front of you.',
+        ko: '벽에 등을 기대고 두 발을 골반 너비로 벌려 한 걸음 앞에 놓아요.',
       },
       {
         en: 'Slide down until your thighs are level with the floor and your knees are above your ankles.',
@@ -98,7 +98,7 @@ export const legInstructions = {
     ],
     commonMistake: {
       en: 'Propping the hands on the thighs. Keep your arms relaxed so your legs do the work.',
-      ko: '손으로 허벅지를 짚기 쉬워요. 팔은 힘을 빼고 다리 힘으로만 버티세요.',
+      ko: '손으로 허벅지를 짚기 쉬워요. 팔에 힘을 빼고 다리 힘으로만 버티세요.',
     },
     easierVariant: {
       en: 'Stay higher on the wall, with your knees only half bent.',
@@ -121,7 +121,7 @@ export const legInstructions = {
       },
       {
         en: 'Alternate the leading leg. Each side counts as one rep.',
-        ko: '먼저 올리는 다리를 번갈아 바꿔요. 한쪽을 할 때마다 1회로 세요.',
+        ko: '먼저 올리는 다리를 매번 바꿔요. 한쪽을 하면 1회예요.',
       },
     ],
     commonMistake: {

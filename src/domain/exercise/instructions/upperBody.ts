@@ -36,16 +36,16 @@ export const upperBodyInstructions = {
         ko: '발을 조금 벌리고 엎드려 푸시업을 한 번 해요.',
       },
       {
-        en: 'At the top, turn your body to one side and reach the upper arm to the ceiling.',
+        en: 'At the top, turn your body to one side and reach your top arm to the ceiling.',
         ko: '올라오면 몸을 옆으로 돌리며 한 팔을 천장으로 뻗어요.',
       },
       {
         en: 'Turn back and return your hand to the floor.',
-        ko: '몸을 되돌려 손을 다시 바닥에 짚어요.',
+        ko: '제자리로 돌아와 다시 바닥을 짚어요.',
       },
       {
         en: 'Alternate sides. Each push-up with one turn counts as one rep.',
-        ko: '좌우를 번갈아 해요. 푸시업 후 한쪽으로 돌 때마다 1회로 세요.',
+        ko: '좌우를 번갈아 해요. 푸시업을 하고 한쪽으로 돌면 1회예요.',
       },
     ],
     commonMistake: {
@@ -60,8 +60,8 @@ export const upperBodyInstructions = {
   chairDip: {
     steps: [
       {
-        en: 'Set a sturdy chair against a wall. Sit on its edge and grip it beside your hips.',
-        ko: '튼튼한 의자를 벽에 붙이고 끝에 앉아 엉덩이 옆을 손으로 잡아요.',
+        en: 'Set a sturdy chair against a wall. Sit down and grip its front edge beside your hips.',
+        ko: '튼튼한 의자를 벽에 붙이고 끝에 걸터앉아 양손으로 앞 모서리를 잡아요.',
       },
       {
         en: 'Walk your feet forward and slide your hips off the seat.',
@@ -89,7 +89,7 @@ export const upperBodyInstructions = {
     steps: [
       {
         en: 'Stand tall with a dumbbell in each hand, palms facing forward.',
-        ko: '양손에 덤벨을 들고 손바닥이 앞을 향하게 바르게 서요.',
+        ko: '손바닥이 앞을 향하도록 양손에 덤벨을 들고 바르게 서요.',
       },
       {
         en: 'Keeping your elbows at your sides, curl both dumbbells toward your shoulders.',
@@ -113,7 +113,7 @@ export const upperBodyInstructions = {
     steps: [
       {
         en: 'Stand with the dumbbells at shoulder height, palms facing forward.',
-        ko: '덤벨을 어깨 높이로 들고 손바닥이 앞을 향하게 서요.',
+        ko: '손바닥이 앞을 향하도록 덤벨을 어깨 높이로 들고 서요.',
       },
       {
         en: 'Tighten your abs and press both dumbbells overhead until your arms are straight.',

@@ -45,7 +45,7 @@ export const cyclingWorkouts: LibraryWorkout[] = [
   {
     id: 'threeClimbs',
     level: 'advanced',
-    name: { en: 'Three climbs', ko: '세 고개 라이딩' },
+    name: { en: 'Three climbs', ko: '업힐 라이딩' },
     description: {
       en: 'Three long climbs that get steeper as you go and end in a sprint to the top. Add resistance as the cadence drops.',
       ko: '갈수록 가팔라지는 긴 언덕 세 개를 오르고 정상 앞에서 전력 질주해요. 케이던스가 낮아지는 구간에서는 저항을 높이세요.',

@@ -7,7 +7,7 @@ export const runningWorkouts: LibraryWorkout[] = [
   {
     id: 'runWalk',
     level: 'beginner',
-    name: { en: 'Run and walk', ko: '걷다가 달리기' },
+    name: { en: 'Run and walk', ko: '걷기와 달리기' },
     description: {
       en: 'Five easy one-minute runs with two minutes of walking between them. Run slowly enough that you could hold a conversation.',
       ko: '2분씩 걷는 사이사이에 1분씩 다섯 번 가볍게 달려요. 대화할 수 있을 만큼 천천히 달리세요.',
@@ -69,7 +69,7 @@ export const runningWorkouts: LibraryWorkout[] = [
     name: { en: '4×4 run', ko: '4×4 인터벌 러닝' },
     description: {
       en: 'Four hard four-minute runs with three minutes of recovery between them. By the end of each one you should manage only a few words at a time.',
-      ko: '4분 동안 강하게 달리기를 네 번 하고 사이마다 3분씩 회복해요. 구간이 끝날 때쯤 짧은 말만 겨우 할 수 있는 강도가 알맞아요.',
+      ko: '4분씩 네 번 강하게 달리고 사이사이 3분씩 회복해요. 구간이 끝날 때쯤 짧은 말만 겨우 할 수 있는 강도가 알맞아요.',
     },
     content: {
       type: 'running',

@@ -8,7 +8,7 @@ export const strengthWorkouts: LibraryWorkout[] = [
     name: { en: 'Full-body basics', ko: '전신 기초' },
     description: {
       en: 'Five basic exercises with plenty of rest, so you can concentrate on your form. There is no jumping, which makes it quiet enough for an apartment.',
-      ko: '기본 동작 다섯 가지를 충분히 쉬면서 자세에 집중해 익혀요. 뛰는 동작이 없어 층간 소음 걱정도 덜어요.',
+      ko: '기본 동작 다섯 가지를 충분히 쉬면서 자세에 집중해 익혀요. 뛰는 동작이 없어 층간 소음 걱정이 적어요.',
     },
     content: createStrengthContent({ isCircuit: false, setCount: 2, restSec: 45 }, [
       { exerciseId: 'squat', repCount: 10 },
@@ -92,7 +92,7 @@ export const strengthWorkouts: LibraryWorkout[] = [
   {
     id: 'apartmentLegs',
     level: 'advanced',
-    name: { en: 'Apartment leg day', ko: '층간 소음 없는 하체' },
+    name: { en: 'Apartment leg day', ko: '조용한 하체 운동' },
     description: {
       en: 'High reps tire your legs without a single jump or weight. Every round ends with a one-minute wall sit.',
       ko: '점프도 기구도 없이 많은 횟수로 하체를 단련해요. 한 바퀴마다 1분 벽 스쿼트로 마무리해요.',

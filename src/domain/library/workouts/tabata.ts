@@ -34,7 +34,7 @@ export const tabataWorkouts: LibraryWorkout[] = [
     name: { en: 'Triple Tabata', ko: '트리플 타바타' },
     description: {
       en: 'Three full Tabatas of jumping jacks, burpees, high knees and push-ups. Try to match your first set’s reps in the last one.',
-      ko: '팔 벌려 뛰기와 버피, 무릎 높이 뛰기, 푸시업으로 타바타를 3세트 해요. 마지막 세트까지 첫 세트의 횟수를 지켜 보세요.',
+      ko: '팔 벌려 뛰기와 버피, 무릎 높이 뛰기, 푸시업으로 타바타를 3세트 해요. 마지막 세트까지 첫 세트의 횟수를 유지해 보세요.',
     },
     content: {
       type: 'tabata',

@@ -30,7 +30,7 @@ function createEqualRunsWeek(runCount: number, minutes: number): ProgramWeek {
   return createWeek(
     {
       en: `Run ${runCount} × ${minutes} min, walking in between`,
-      ko: `${minutes}분씩 ${runCount}번 달리고 사이마다 걸어요`,
+      ko: `${minutes}분씩 ${runCount}번 달리고 사이사이 걸어요`,
     },
     [createRepeats(runCount, [createRunInterval(minutes), walkBreak])],
   );
@@ -68,7 +68,7 @@ export const walkToRun: Program = {
   },
   description: {
     en: 'Start with short runs between walking breaks, and run a little longer each week. Every run is at your own easy speed, slow enough to talk.',
-    ko: '걷는 사이사이 짧게 달리는 것부터 시작해 매주 조금씩 더 오래 달려요. 언제나 대화할 수 있을 만큼 편한 내 속도로 달려요.',
+    ko: '걷는 사이사이 짧게 달리는 것부터 시작해 매주 조금씩 더 오래 달려요. 속도는 대화할 수 있을 만큼 편하면 돼요.',
   },
   weeks: [
     createEqualRunsWeek(8, 1),
