@@ -62,7 +62,9 @@ export function TemplateOverview({
 }: TemplateOverviewProps): ReactElement {
   const { segments, typeName, durationText, detailText } = useTemplateSummary(definition);
   // No-break spaces make a narrow card wrap before "4 exercises" rather than inside it.
-  const subtitle = joinDetails(typeName, durationText, detailText.replaceAll(' ', '\u00A0'));
+  const subtitle = joinDetails(
+    ...[typeName, durationText, detailText].map((text) => text.replaceAll(' ', '\u00A0')),
+  );
   const exerciseIds = listExerciseIds(definition);
   return (
     <Column gap="md">

@@ -61,7 +61,7 @@ export function ChipRow({ children }: PropsWithChildren): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  touchTarget: { minHeight: minTouchSize, justifyContent: 'center' },
+  touchTarget: { minHeight: minTouchSize, justifyContent: 'center', paddingVertical: spacing.xs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { clampToRange } from '@/domain/units/numbers';
 
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
@@ -16,6 +18,17 @@ interface SegmentedControlProps<Value extends string> {
   style?: StyleProp<ViewStyle>;
 }
 
+const fontScaleRange = { min: 1, max: 1.5 };
+/** The window width that three or four titles fill at a font scale of 1. */
+const filledWindowWidth = 320;
+
+/** Limits enlarged text so that no title breaks inside a word. */
+function useMaxFontScale(optionCount: number): number {
+  const { width } = useWindowDimensions();
+  if (optionCount <= 2) return fontScaleRange.max;
+  return clampToRange(width / filledWindowWidth, fontScaleRange);
+}
+
 export function SegmentedControl<Value extends string>({
   label,
   options,
@@ -25,6 +38,7 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const maxFontScale = useMaxFontScale(options.length);
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => (
@@ -41,7 +55,7 @@ export function SegmentedControl<Value extends string>({
               variant="secondaryStrong"
               color={option === value ? 'text' : 'textMuted'}
               align="center"
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={maxFontScale}
             >
               {getTitle(option)}
             </Text>

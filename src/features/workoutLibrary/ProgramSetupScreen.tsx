@@ -1,5 +1,5 @@
 import { useFormik } from 'formik';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PersonalSpeedsRow } from '@/components/PersonalSpeedsRow';
@@ -46,6 +46,8 @@ export function ProgramSetupScreen({ route }: RootScreenProps<'ProgramSetup'>): 
     onSubmit: (schedule) => runWithSpeeds((settings) => saveEnrollment(schedule, settings)),
   });
   const hasWeekdays = values.weekdays.length > 0;
+  // A tapped weekday is shown before the preview has formatted every date of the program.
+  const previewedSchedule = useDeferredValue(values);
 
   return (
     <Screen>
@@ -58,7 +60,9 @@ export function ProgramSetupScreen({ route }: RootScreenProps<'ProgramSetup'>): 
         >
           {requirements.usesPersonalSpeeds && <PersonalSpeedsRow />}
         </ScheduleFields>
-        {hasWeekdays && <SchedulePreview program={program} schedule={values} />}
+        {previewedSchedule.weekdays.length > 0 && (
+          <SchedulePreview program={program} schedule={previewedSchedule} />
+        )}
       </ScreenScrollView>
       <ScreenFooter>
         <FieldError message={enrollInProgram.isError ? t('common.writeFailed') : undefined} />

@@ -13,8 +13,8 @@ import { joinDetails } from '@/i18n/joinDetails';
 import { Row } from '@/ui/Flex';
 import { ListRow } from '@/ui/ListRow';
 import { spacing } from '@/ui/tokens';
+import { useIsTextEnlarged } from '@/ui/useIsTextEnlarged';
 
-import { useIsTextEnlarged } from './useIsTextEnlarged';
 import { useWorkoutDefinition } from './useWorkoutDefinition';
 
 const thumbnailSize = 42;

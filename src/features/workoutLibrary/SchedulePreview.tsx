@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { groupBy } from '@/domain/groupBy';
@@ -22,7 +22,10 @@ interface SchedulePreviewProps {
 /** Four columns share the width of the card. */
 const maxCellFontScale = 1.3;
 
-export function SchedulePreview({ program, schedule }: SchedulePreviewProps): ReactElement {
+export const SchedulePreview = memo(function SchedulePreview({
+  program,
+  schedule,
+}: SchedulePreviewProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDate } = useDateFormatters();
@@ -65,7 +68,7 @@ export function SchedulePreview({ program, schedule }: SchedulePreviewProps): Re
       </Card>
     </>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: spacing.xs },

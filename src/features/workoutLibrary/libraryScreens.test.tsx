@@ -43,6 +43,18 @@ test('the type and no-jumping filters combine', async () => {
   expect(screen.getByRole('button', { name: '12-3-30 walk' })).toBeOnTheScreen();
 });
 
+test('the structure says that no recovery follows the last round', async () => {
+  await openWorkout('Cycling', 'Sprint ride');
+
+  expect(screen.getByText('Recovery between rounds')).toBeOnTheScreen();
+});
+
+test('the structure of a Tabata says that a round has one exercise', async () => {
+  await openWorkout('Tabata', 'Quiet Tabata');
+
+  expect(screen.getByText('One exercise per round, in turn')).toBeOnTheScreen();
+});
+
 test('a workout starts without creating a template', async () => {
   const { database } = await openWorkout('Cycling', 'Sprint ride');
 

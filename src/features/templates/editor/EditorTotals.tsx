@@ -14,6 +14,7 @@ import { FieldError } from '@/ui/FieldError';
 import { Column, Row } from '@/ui/Flex';
 import { Statistic } from '@/ui/Statistic';
 import { screenMargin, spacing } from '@/ui/tokens';
+import { useIsTextEnlarged } from '@/ui/useIsTextEnlarged';
 
 interface EditorTotalsProps {
   /** Null while a number is invalid. */
@@ -25,6 +26,7 @@ interface EditorTotalsProps {
 export function EditorTotals({ definition, errorMessage }: EditorTotalsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useUnitFormatters();
+  const isTextEnlarged = useIsTextEnlarged();
   const segments = definition === null ? [] : compileTimeline(definition);
   const { durationSec, isApproximate, distanceKm } = getTimelineTotals(segments);
   const setCount =
@@ -33,7 +35,8 @@ export function EditorTotals({ definition, errorMessage }: EditorTotalsProps): R
   const label = joinDetails(
     t(isApproximate ? 'templates.estimated' : 'templates.total'),
     distanceKm === null ? null : formatDistance(distanceKm),
-    setCount === 0 ? null : t('templates.setCount', { count: setCount }),
+    // The totals do not scroll, so a second line would take space from the fields.
+    setCount === 0 || isTextEnlarged ? null : t('templates.setCount', { count: setCount }),
   );
   const total = isApproximate
     ? { value: `≈${Math.max(1, Math.round(durationSec / 60))}`, unit: t('workout.minutesUnit') }

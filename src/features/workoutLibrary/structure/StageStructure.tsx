@@ -14,14 +14,22 @@ import { Dot } from '@/ui/Dot';
 
 import { RepeatGroup, StructureRow } from './StructureRow';
 
-function IntervalRow({ segment }: { segment: Segment }): ReactElement {
+interface IntervalRowProps {
+  segment: Segment;
+  /** True for a recovery that the last repeat omits. */
+  isBetweenRepeats: boolean;
+}
+
+function IntervalRow({ segment, isBetweenRepeats }: IntervalRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatSpeed, formatIncline, formatCadence } = useUnitFormatters();
   const { kind, intensity, durationSec, speedKmh, inclinePct, cadenceRpm } = segment;
   return (
     <StructureRow
       leading={<Dot color={intensityColors[intensity]} />}
-      title={t(`workout.segmentKinds.${kind}`)}
+      title={t(
+        isBetweenRepeats ? 'library.structure.roundRecovery' : `workout.segmentKinds.${kind}`,
+      )}
       subtitle={joinDetails(
         speedKmh === null ? t(`workout.intensities.${intensity}`) : formatSpeed(speedKmh),
         inclinePct ? `${t('workout.measures.incline')} ${formatIncline(inclinePct)}` : null,
@@ -42,13 +50,20 @@ export function StageStructure({ definition }: StageStructureProps): ReactElemen
   const firstRepeatSegments = compileTimeline(definition).filter(
     ({ round }) => round === null || round.index === 0,
   );
-  return stages.map(({ intervals, repeatCount }, stageIndex) => {
+  return stages.map(({ intervals, repeatCount, skipLastRecovery }, stageIndex) => {
     const startIndex = sumBy(stages.slice(0, stageIndex), (stage) => stage.intervals.length);
+    const endIndex = startIndex + intervals.length - 1;
     const rows = firstRepeatSegments
-      .filter(
-        ({ itemIndex }) => itemIndex >= startIndex && itemIndex < startIndex + intervals.length,
-      )
-      .map((segment) => <IntervalRow key={segment.itemIndex} segment={segment} />);
+      .filter(({ itemIndex }) => itemIndex >= startIndex && itemIndex <= endIndex)
+      .map((segment) => (
+        <IntervalRow
+          key={segment.itemIndex}
+          segment={segment}
+          isBetweenRepeats={
+            skipLastRecovery && segment.kind === 'recovery' && segment.itemIndex === endIndex
+          }
+        />
+      ));
     return repeatCount === 1 ? (
       <Fragment key={stageIndex}>{rows}</Fragment>
     ) : (

@@ -6,8 +6,7 @@ import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { createThemedStyles } from '@/ui/theme';
 import { radii, spacing } from '@/ui/tokens';
-
-import { useIsTextEnlarged } from '../useIsTextEnlarged';
+import { useIsTextEnlarged } from '@/ui/useIsTextEnlarged';
 
 interface StructureRowProps {
   leading: ReactNode;

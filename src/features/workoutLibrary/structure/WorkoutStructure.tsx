@@ -13,6 +13,7 @@ import { formatDuration } from '@/domain/units/duration';
 import { joinDetails } from '@/i18n/joinDetails';
 import { useLanguage } from '@/i18n/useLanguage';
 import { Dot } from '@/ui/Dot';
+import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 
 import { StageStructure } from './StageStructure';
@@ -59,7 +60,7 @@ function StrengthStructure({
       key={itemIndex}
       exerciseId={item.exerciseId}
       subtitle={joinDetails(
-        isCircuit ? null : t('library.structure.setCount', { count: item.setCount }),
+        isCircuit ? null : t('templates.setCount', { count: item.setCount }),
         t('library.structure.rest', { count: item.restSec }),
       )}
       figure={item.mode === 'reps' ? `× ${item.repCount}` : formatDuration(item.durationSec)}
@@ -83,7 +84,7 @@ function TabataStructure({
   const { workSec, restSec, roundCount, setCount, setRestSec, exerciseIds } = definition;
   const title = joinDetails(
     t('library.structure.roundCount', { count: roundCount }),
-    setCount > 1 ? t('library.structure.setCount', { count: setCount }) : null,
+    setCount > 1 ? t('templates.setCount', { count: setCount }) : null,
   );
   const restDot = <Dot color="intensityRest" />;
   return (
@@ -102,6 +103,11 @@ function TabataStructure({
               figure={formatDuration(restSec)}
             />
           </>
+        )}
+        {exerciseIds.length > 1 && (
+          <Text variant="secondary" color="textMuted">
+            {t('library.structure.rotation')}
+          </Text>
         )}
         {exerciseIds.map((exerciseId, itemIndex) => (
           <ExerciseRow
