@@ -1,22 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { distanceUnits, type DistanceUnit } from '@/domain/units/distance';
+import { distanceUnits } from '@/domain/units/distance';
+import { useSettings, useUpdateSettings } from '@/queries/settings';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 
-interface DistanceUnitToggleProps {
-  value: DistanceUnit;
-  onChange: (value: DistanceUnit) => void;
-}
-
-export function DistanceUnitToggle(props: DistanceUnitToggleProps): ReactElement {
+/** Changes the app's setting, so that every screen shows speeds as they were entered. */
+export function DistanceUnitToggle(): ReactElement {
   const { t } = useTranslation();
+  const settings = useSettings();
+  const updateSettings = useUpdateSettings();
   return (
     <SegmentedControl
       label={t('workout.distanceUnit')}
       options={distanceUnits}
       getTitle={(unit) => unit}
-      {...props}
+      value={settings.distanceUnit}
+      onChange={(distanceUnit) => updateSettings({ distanceUnit })}
     />
   );
 }

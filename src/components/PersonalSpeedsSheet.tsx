@@ -9,7 +9,7 @@ import { speedUnitSymbols } from '@/domain/units/speed';
 import { formatSpeedInput, parseSpeedInput, type SpeedInput } from '@/domain/units/speedInput';
 import { formatSpeedRangeError } from '@/i18n/formatSpeedRangeError';
 import { useSavePersonalSpeeds } from '@/queries/programs';
-import { useSettings, useUpdateSettings } from '@/queries/settings';
+import { useSettings } from '@/queries/settings';
 import { Button } from '@/ui/Button';
 import { FieldError } from '@/ui/FieldError';
 import { FieldRow, NumberField } from '@/ui/NumberField';
@@ -51,7 +51,6 @@ interface PersonalSpeedsSheetProps {
 export function PersonalSpeedsSheet({ onClose, onSaved }: PersonalSpeedsSheetProps): ReactElement {
   const { t } = useTranslation();
   const settings = useSettings();
-  const updateSettings = useUpdateSettings();
   const saveSpeeds = useSavePersonalSpeeds();
   const { distanceUnit } = settings;
   const { values, setFieldValue, submitForm } = useFormik<SpeedsForm>({
@@ -98,10 +97,7 @@ export function PersonalSpeedsSheet({ onClose, onSaved }: PersonalSpeedsSheetPro
         ))}
       </FieldRow>
       <FieldError message={errorMessage} />
-      <DistanceUnitToggle
-        value={distanceUnit}
-        onChange={(unit) => updateSettings({ distanceUnit: unit })}
-      />
+      <DistanceUnitToggle />
       <Text variant="secondary" color="textMuted">
         {t('library.speeds.explanation')}
       </Text>

@@ -11,7 +11,7 @@ import { formatMinutesAndSeconds } from '@/domain/units/duration';
 import { getPaceRangeSec } from '@/domain/units/pace';
 import { formatSpeedValue, speedUnitSymbols } from '@/domain/units/speed';
 import { formatSpeedRangeError } from '@/i18n/formatSpeedRangeError';
-import { useSettings, useUpdateSettings } from '@/queries/settings';
+import { useSettings } from '@/queries/settings';
 import { Card } from '@/ui/Card';
 import { FieldError } from '@/ui/FieldError';
 import { Row } from '@/ui/Flex';
@@ -42,7 +42,6 @@ function validateEntry(entry: PaceEntry, t: TFunction): FormikErrors<PaceEntry> 
 export function PaceCalculator(): ReactElement {
   const { t } = useTranslation();
   const { distanceUnit: unit } = useSettings();
-  const updateSettings = useUpdateSettings();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const form = useFormik<PaceEntry>({
     initialValues: { field: 'speed', text: '', unit },
@@ -81,10 +80,7 @@ export function PaceCalculator(): ReactElement {
   return (
     <FormScrollView ref={scrollViewRef} keyboardDismissMode="on-drag">
       <Card>
-        <DistanceUnitToggle
-          value={unit}
-          onChange={(distanceUnit) => updateSettings({ distanceUnit })}
-        />
+        <DistanceUnitToggle />
         <Row gap="sm">
           {renderField('speed', speedUnitSymbols[unit], '0.0')}
           <Icon icon={ArrowLeftRight} size={18} color="textMuted" />

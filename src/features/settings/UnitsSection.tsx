@@ -19,10 +19,7 @@ export function UnitsSection(): ReactElement {
       <GroupLabel title={t('settings.units.group')} />
       <ListCard>
         <ControlRow title={t('workout.measures.distance')}>
-          <DistanceUnitToggle
-            value={settings.distanceUnit}
-            onChange={(distanceUnit) => updateSettings({ distanceUnit })}
-          />
+          <DistanceUnitToggle />
         </ControlRow>
         <ControlRow title={t('workout.measures.weight')}>
           <SegmentedControl

@@ -6,7 +6,7 @@ import { DistanceUnitToggle } from '@/components/DistanceUnitToggle';
 import { templateLimits } from '@/domain/template/limits';
 import { convertToKm } from '@/domain/units/distance';
 import { formatSpeedValue, speedRanges, speedUnitSymbols } from '@/domain/units/speed';
-import { useSettings, useUpdateSettings } from '@/queries/settings';
+import { useSettings } from '@/queries/settings';
 
 import { AdjustmentControl, AdjustmentSheet } from './AdjustmentSheet';
 import { useAdjustTarget } from './useAdjustTarget';
@@ -24,7 +24,6 @@ export function TreadmillSheet({
   const { t } = useTranslation();
   const { dispatch } = useWorkoutRunner();
   const { distanceUnit } = useSettings();
-  const updateSettings = useUpdateSettings();
   const adjustSpeed = useAdjustTarget('speedKmh', (value) => formatSpeedValue(value, distanceUnit));
   const speedText = formatSpeedValue(speedKmh, distanceUnit);
   return (
@@ -32,12 +31,7 @@ export function TreadmillSheet({
       title={t('player.treadmill.title')}
       subtitle={t('player.treadmill.subtitle')}
       onClose={onClose}
-      footerAccessory={
-        <DistanceUnitToggle
-          value={distanceUnit}
-          onChange={(value) => updateSettings({ distanceUnit: value })}
-        />
-      }
+      footerAccessory={<DistanceUnitToggle />}
     >
       <AdjustmentControl
         label={t('workout.measures.speed')}

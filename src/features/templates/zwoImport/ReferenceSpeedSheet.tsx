@@ -8,7 +8,7 @@ import { useUnitFormatters } from '@/components/useUnitFormatters';
 import type { RunningDefinition } from '@/domain/template/template';
 import { speedUnitSymbols } from '@/domain/units/speed';
 import { joinDetails } from '@/i18n/joinDetails';
-import { useSettings, useUpdateSettings } from '@/queries/settings';
+import { useSettings } from '@/queries/settings';
 import { getReferenceRace } from '@/serialization/zwo/createRunningDefinition';
 import { lengthUnits, type ZwoWorkout } from '@/serialization/zwo/zwoWorkout';
 import { Button } from '@/ui/Button';
@@ -36,7 +36,6 @@ export function ReferenceSpeedSheet({
 }: ReferenceSpeedSheetProps): ReactElement {
   const { t } = useTranslation();
   const { distanceUnit } = useSettings();
-  const updateSettings = useUpdateSettings();
   const { formatPace } = useUnitFormatters();
   const form = useReferenceSpeedForm(workout, distanceUnit, onConfirm);
   const paceText = form.referenceSpeedKmh === null ? null : formatPace(form.referenceSpeedKmh);
@@ -69,10 +68,7 @@ export function ReferenceSpeedSheet({
           allowsDecimal
         />
         <Column justify="center">
-          <DistanceUnitToggle
-            value={distanceUnit}
-            onChange={(unit) => updateSettings({ distanceUnit: unit })}
-          />
+          <DistanceUnitToggle />
         </Column>
       </FieldRow>
       <Column gap="md" style={styles.result}>
