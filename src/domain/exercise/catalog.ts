@@ -82,7 +82,7 @@ const catalogEntries: Record<ExerciseId, CatalogEntry> = {
     name: { en: 'Plank', ko: '플랭크' },
     bodyArea: 'core',
     equipment: 'none',
-    muscles: ['abs', 'shoulders'],
+    muscles: ['abs', 'obliques', 'shoulders'],
     defaultMode: 'time',
     secondsPerRep: 5,
     isHold: true,

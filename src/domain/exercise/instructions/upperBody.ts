@@ -136,8 +136,8 @@ export const upperBodyInstructions = {
   bentOverRow: {
     steps: [
       {
-        en: 'Hold a dumbbell in each hand and bend your knees slightly.',
-        ko: '양손에 덤벨을 들고 무릎을 살짝 굽혀요.',
+        en: 'Hold a dumbbell in each hand, palms facing each other, and bend your knees slightly.',
+        ko: '손바닥이 마주 보도록 양손에 덤벨을 들고 무릎을 살짝 굽혀요.',
       },
       {
         en: 'Lean forward from your hips with a flat back and let your arms hang.',
