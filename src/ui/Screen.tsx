@@ -3,6 +3,7 @@ import { ScrollView, View, type ScrollViewProps, type ViewStyle } from 'react-na
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DeferredMount } from './DeferredMount';
 import { createThemedStyles } from './theme';
 import { maxContentWidth, screenMargin, spacing } from './tokens';
 
@@ -36,23 +37,30 @@ function useScreenScrollProps(): ScrollViewProps {
   };
 }
 
-export function ScreenScrollView(scrollViewProps: ScrollViewProps): ReactElement {
-  return <ScrollView {...useScreenScrollProps()} {...scrollViewProps} />;
+export function ScreenScrollView({ children, ...scrollViewProps }: ScrollViewProps): ReactElement {
+  return (
+    <ScrollView {...useScreenScrollProps()} {...scrollViewProps}>
+      <DeferredMount>{children}</DeferredMount>
+    </ScrollView>
+  );
 }
 
 /** Leaves room for the error message below the focused field. */
 const keyboardClearance = 64;
 
 /** A `ScreenScrollView` that keeps the focused field above the keyboard. */
-export function FormScrollView(
-  scrollViewProps: ComponentProps<typeof KeyboardAwareScrollView>,
-): ReactElement {
+export function FormScrollView({
+  children,
+  ...scrollViewProps
+}: ComponentProps<typeof KeyboardAwareScrollView>): ReactElement {
   return (
     <KeyboardAwareScrollView
       bottomOffset={keyboardClearance}
       {...useScreenScrollProps()}
       {...scrollViewProps}
-    />
+    >
+      <DeferredMount>{children}</DeferredMount>
+    </KeyboardAwareScrollView>
   );
 }
 
