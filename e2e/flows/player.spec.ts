@@ -69,6 +69,24 @@ test('a double tap on the last Skip does not press Save', async ({
   await expect(page.getByRole('heading', { name: 'Workout complete' })).toBeVisible();
 });
 
+test('the controls of a set fit in split screen', async ({
+  page,
+  openApp,
+  openTab,
+  pressButton,
+}) => {
+  await openApp('sample');
+  await openTab('Workout');
+  await pressButton('More actions for Legs');
+  await pressButton('Start');
+  await pressButton('Skip');
+  await page.setViewportSize({ width: 412, height: 380 });
+
+  for (const name of ['End', 'Workout options', 'Increase Reps', 'Done', 'Previous', 'Skip']) {
+    await expect(page.getByRole('button', { name, exact: true })).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test('the timer ring empties as time passes', async ({ page, openApp, pressButton }) => {
   await openApp('sample');
   await pressButton('Start Speed intervals');

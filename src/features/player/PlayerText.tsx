@@ -9,8 +9,9 @@ const maxPortraitFontScale = 1.25;
 
 /** The player cannot scroll. Its text grows only in portrait, where the ring or demo can shrink. */
 export function PlayerText(props: TextProps): ReactElement {
-  const { isLandscape } = usePlayerMetrics();
-  return <Text maxFontSizeMultiplier={isLandscape ? 1 : maxPortraitFontScale} {...props} />;
+  const { isLandscape, isSplitScreen } = usePlayerMetrics();
+  const maxFontScale = isLandscape || isSplitScreen ? 1 : maxPortraitFontScale;
+  return <Text maxFontSizeMultiplier={maxFontScale} {...props} />;
 }
 
 /** A number that is sized to the available space and therefore ignores the font scale. */

@@ -4,7 +4,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePlayerState } from '@/activeWorkout/useActiveWorkout';
-import { findCurrentSegment } from '@/domain/player/timeline';
+import { findCurrentSegment, isInRepSet } from '@/domain/player/timeline';
+import { DeferredMount } from '@/ui/DeferredMount';
 import { createThemedStyles, useColors } from '@/ui/theme';
 import { maxContentWidth, screenMargin, spacing } from '@/ui/tokens';
 
@@ -17,6 +18,7 @@ import { getPhaseColor } from '../phaseColor';
 import { ExercisePanel } from '../segments/ExercisePanel';
 import { SegmentDetails } from '../segments/SegmentDetails';
 import { TimerRing } from '../segments/TimerRing';
+import { TimerRow } from '../segments/TimerRow';
 import { TouchBlocker } from '../TouchBlocker';
 
 const landscapePanelWidthFraction = 0.45;
@@ -31,8 +33,10 @@ export function PlayerLayout({ onEnd }: { onEnd: () => void }): ReactElement {
   const state = usePlayerState();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const { isLandscape, isCompact } = usePlayerMetrics();
+  const { isLandscape, isCompact, isSplitScreen } = usePlayerMetrics();
   const segment = findCurrentSegment(state);
+  const Timer = isSplitScreen ? TimerRow : TimerRing;
+  const hasRoomForNext = !(isSplitScreen && isInRepSet(state));
 
   const padding = {
     paddingTop: Math.max(insets.top + spacing.xs, spacing.md),
@@ -54,25 +58,27 @@ export function PlayerLayout({ onEnd }: { onEnd: () => void }): ReactElement {
       />
       <View style={columnStyle}>
         <PlayerHeader onEnd={onEnd} />
-        <WorkoutProgress />
-        <View
-          style={
-            isLandscape ? [styles.landscapePanel, { width: panelWidth }] : styles.portraitPanel
-          }
-        >
-          {segment?.exerciseId ? (
-            <ExercisePanel segment={segment} exerciseId={segment.exerciseId} />
-          ) : (
-            <TimerRing />
-          )}
-          {isLandscape && <DoneButton />}
-        </View>
-        {/* The key closes a sheet that would otherwise adjust the following segment. */}
-        <SegmentDetails key={state.segmentIndex} segment={segment} />
-        <NextCard />
-        {!isLandscape && <DoneButton />}
-        {state.isLocked && <TouchBlocker />}
-        <TransportControls />
+        <DeferredMount>
+          {!isSplitScreen && <WorkoutProgress />}
+          <View
+            style={
+              isLandscape ? [styles.landscapePanel, { width: panelWidth }] : styles.portraitPanel
+            }
+          >
+            {segment?.exerciseId ? (
+              <ExercisePanel segment={segment} exerciseId={segment.exerciseId} />
+            ) : (
+              <Timer />
+            )}
+            {isLandscape && <DoneButton />}
+          </View>
+          {/* The key closes a sheet that would otherwise adjust the following segment. */}
+          <SegmentDetails key={state.segmentIndex} segment={segment} />
+          {hasRoomForNext && <NextCard />}
+          {!isLandscape && <DoneButton />}
+          {state.isLocked && <TouchBlocker />}
+          <TransportControls />
+        </DeferredMount>
       </View>
     </View>
   );

@@ -1,20 +1,17 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
 import { usePlayerState } from '@/activeWorkout/useActiveWorkout';
-import { findCurrentSegment } from '@/domain/player/timeline';
-import { formatMinutesAndSeconds } from '@/domain/units/duration';
 import { Text, type TextProps } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
 import type { ColorName } from '@/ui/tokens';
 
 import { SegmentTimer } from './SegmentTimer';
 import { useRemainingFraction } from './useRemainingFraction';
+import { useTimerLabels } from './useTimerLabels';
 import { getPhaseColor } from '../phaseColor';
-import { useSegmentFormatters } from '../useSegmentFormatters';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
@@ -53,26 +50,10 @@ function RingText({ size, ...textProps }: TextProps & { size: number }): ReactEl
 
 /** The largest ring that fits its parent, with the phase, the timer and the position inside. */
 export function TimerRing(): ReactElement {
-  const { t } = useTranslation();
-  const state = usePlayerState();
-  const { formatName, formatPosition } = useSegmentFormatters();
+  const color = getPhaseColor(usePlayerState());
+  const { title, titleColor, caption } = useTimerLabels();
   const [measuredDiameter, setMeasuredDiameter] = useState<number | null>(null);
   const diameter = measuredDiameter ?? diameterBeforeLayout;
-  const segment = findCurrentSegment(state);
-  const isPaused = state.status === 'paused';
-  const color = getPhaseColor(state);
-  const name = segment === null ? t('player.getReady') : formatName(segment);
-
-  function getCaption(): string {
-    if (isPaused) return name;
-    // The empty line keeps the timer centred.
-    if (segment === null) return ' ';
-    const total = formatMinutesAndSeconds(segment.durationSec + state.restExtensionMs / 1000);
-    // A Tabata round has its position in the tiles below.
-    return (
-      (segment.set === null ? formatPosition(segment) : null) ?? t('player.ofTotal', { total })
-    );
-  }
 
   return (
     <View
@@ -83,16 +64,13 @@ export function TimerRing(): ReactElement {
     >
       <Ring diameter={diameter} color={color} />
       <View style={styles.layer}>
-        <RingText
-          variant="title"
-          size={Math.max(16, diameter * 0.1)}
-          color={isPaused ? 'text' : color}
-        >
-          {isPaused ? t('player.paused') : name}
+        <RingText variant="title" size={Math.max(16, diameter * 0.1)} color={titleColor}>
+          {title}
         </RingText>
         <SegmentTimer size={Math.max(32, diameter * 0.4)} />
         <RingText variant="rowTitle" size={Math.max(13, diameter * 0.054)} color="textMuted">
-          {getCaption()}
+          {/* A blank line keeps the timer centred. */}
+          {caption ?? ' '}
         </RingText>
       </View>
     </View>

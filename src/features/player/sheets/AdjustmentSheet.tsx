@@ -10,24 +10,30 @@ import { Stepper } from '@/ui/Stepper';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
 
+import { usePlayerMetrics } from '../layout/usePlayerMetrics';
 import { Figure } from '../PlayerText';
 
 /** Holds `AdjustmentControl`s, side by side where they fit. Each change applies at once. */
 export function AdjustmentSheet({
   children,
+  subtitle,
   footerAccessory,
   ...sheetProps
 }: Omit<SheetProps, 'footer'> & { footerAccessory?: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  const { isLandscape, isCompact } = usePlayerMetrics();
+  const isShortWindow = isLandscape && isCompact;
   return (
     <Sheet
       {...sheetProps}
+      subtitle={isShortWindow ? undefined : subtitle}
       footer={
         <Row gap="md">
           {footerAccessory}
           <Button
             title={t('player.controls.confirm')}
             variant="inverse"
+            size={isShortWindow ? 'small' : 'regular'}
             onPress={sheetProps.onClose}
             style={styles.closeButton}
           />
@@ -58,7 +64,7 @@ export function AdjustmentControl(props: AdjustmentControlProps): ReactElement {
   const { label, value, range, onChange } = stepperProps;
   const deltas = [...largeSteps.toReversed().map((step) => -step), ...largeSteps];
   return (
-    <Column gap="sm" align="center" style={styles.control}>
+    <Column align="center" style={styles.control}>
       <Text variant="label" color="textMuted">
         {unit === undefined ? label : `${label} (${unit})`}
       </Text>
@@ -93,7 +99,7 @@ export function AdjustmentControl(props: AdjustmentControlProps): ReactElement {
 const styles = StyleSheet.create({
   closeButton: { flex: 1 },
   controls: { rowGap: spacing.xl },
-  control: { flexGrow: 1, flexBasis: 256 },
+  control: { flexGrow: 1, flexBasis: 256, gap: 6 },
   value: { minWidth: 144 },
   largeStep: { minWidth: 56, paddingHorizontal: spacing.sm },
 });
