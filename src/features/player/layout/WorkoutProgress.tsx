@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { usePlayerState, useSnapshotValue } from '@/activeWorkout/useActiveWorkout';
 import { WorkoutProfile } from '@/components/WorkoutProfile';
 import { getTimeline } from '@/domain/player/timeline';
-import { formatDuration } from '@/domain/units/duration';
+import { formatDuration, roundToMinutes } from '@/domain/units/duration';
 import { Column, Row } from '@/ui/Flex';
 
 import { PlayerText } from '../PlayerText';
@@ -16,7 +16,7 @@ function WorkoutTimes(): ReactElement {
   const remainingSec = useSnapshotValue((snapshot) => snapshot.workoutRemainingSec);
   const isApproximate = useSnapshotValue((snapshot) => snapshot.isRemainingApproximate);
   const remainingText = isApproximate
-    ? t('workout.aboutMinutes', { count: Math.max(1, Math.round(remainingSec / 60)) })
+    ? t('workout.aboutMinutes', { count: roundToMinutes(remainingSec) })
     : formatDuration(remainingSec);
   return (
     <>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -16,6 +15,7 @@ import { Column } from '@/ui/Flex';
 import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
+import { VirtualList } from '@/ui/VirtualList';
 
 import { useSegmentFormatters } from '../useSegmentFormatters';
 
@@ -83,7 +83,7 @@ export function OverviewSheet({ onClose }: { onClose: () => void }): ReactElemen
       }
       onClose={onClose}
     >
-      <FlashList
+      <VirtualList
         data={remainingIndexes}
         keyExtractor={String}
         ItemSeparatorComponent={Divider}
