@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { chooseFile, downloadFile } from '../support/backupFiles';
 import { test } from '../support/screenshotTest';
 
+const eraseConfirmationDelayMs = 1000;
 const name = 'workout-backup-2027-01-14.json';
 const backupText = readFileSync('test/fixtures/v1/backup.json', 'utf8');
 
@@ -32,6 +33,10 @@ test('export', async ({ page, t, openApp, pressButton, captureState }) => {
 
   await pressButton(t('common.back'));
   await captureState('backup-settings', { subject: page.getByText(t('backup.erase.action')) });
+
+  await pressButton(t('backup.erase.action'));
+  await page.clock.runFor(eraseConfirmationDelayMs);
+  await captureState('backup-erase-after-backup');
 });
 
 test('restore', async ({ page, t, openApp, pressButton, captureState }) => {
@@ -86,6 +91,7 @@ test('erase and failed writes', async ({ page, t, openApp, pressButton, captureS
   await openApp('storage-error');
   await pressButton(t('coach.settings'));
   await pressButton(t('backup.erase.action'));
+  await page.clock.runFor(eraseConfirmationDelayMs);
   await captureState('backup-erase');
 
   await pressButton(t('backup.erase.confirm'));

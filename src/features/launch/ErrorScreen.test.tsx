@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createRecordsDatabase } from '@test/support/backupRecords';
 import {
@@ -82,9 +82,10 @@ test('corruption that a later query finds opens the error screen', async () => {
 });
 
 test('corruption that a later write finds opens the error screen', async () => {
-  await launchWithDamagedDatabase(createSqliteWithCorruptTable);
+  const { services } = await launchWithDamagedDatabase(createSqliteWithCorruptTable);
   await pressButton('Settings');
   await pressButton('Erase all data');
+  await act(() => services.clock.advanceBy(1000));
 
   await pressButton('Erase everything');
 

@@ -11,8 +11,18 @@ async function openEraseSheet() {
   const app = await renderApp({ sqlite: services.sqlite });
   await pressButton('Settings');
   await pressButton('Erase all data');
+  await app.advanceClock(1);
   return app;
 }
+
+test('the second tap of a double tap on the row cannot confirm', async () => {
+  await renderApp();
+  await pressButton('Settings');
+
+  await pressButton('Erase all data');
+
+  expect(screen.getByRole('button', { name: 'Erase everything' })).toBeDisabled();
+});
 
 test('Cancel erases nothing', async () => {
   const { database } = await openEraseSheet();
@@ -32,9 +42,10 @@ test('erasing returns to the first-launch screen', async () => {
 });
 
 test('erasing returns to the language of the phone', async () => {
-  await renderApp({ language: 'en', settings: { appLanguage: 'ko' } });
+  const app = await renderApp({ language: 'en', settings: { appLanguage: 'ko' } });
   await pressButton('설정');
   await pressButton('모든 데이터 삭제');
+  await app.advanceClock(1);
 
   await pressButton('모두 삭제');
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSettings } from '@/queries/settings';
+import { useHasDelayElapsed } from '@/services/useHasDelayElapsed';
 import { Button } from '@/ui/Button';
 import { FieldError } from '@/ui/FieldError';
 import { IconTile } from '@/ui/IconTile';
@@ -12,6 +13,9 @@ import { Text } from '@/ui/Text';
 
 import { useBackupExport } from './useFileExports';
 import { useLastBackupLabel } from './useLastBackupLabel';
+
+/** The button can appear over the row that opens the sheet, where a double tap would press it. */
+const confirmationDelayMs = 1000;
 
 interface EraseSheetProps {
   isErasing: boolean;
@@ -27,6 +31,7 @@ export function EraseSheet(props: EraseSheetProps): ReactElement {
   const backupExport = useBackupExport();
   const lastBackupLabel = useLastBackupLabel();
   const { lastBackupAt } = useSettings();
+  const canConfirm = useHasDelayElapsed(confirmationDelayMs);
   const isBusy = isErasing || backupExport.isPending;
 
   function handleClose(): void {
@@ -48,7 +53,7 @@ export function EraseSheet(props: EraseSheetProps): ReactElement {
           <Button
             title={t(isErasing ? 'backup.erase.progress' : 'backup.erase.confirm')}
             variant="danger"
-            isDisabled={isBusy}
+            isDisabled={isBusy || !canConfirm}
             onPress={onConfirm}
           />
           <Button
