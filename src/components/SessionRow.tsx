@@ -9,6 +9,7 @@ import { useDateFormatters } from '@/i18n/useDateFormatters';
 import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
 import { useIsNarrowLayout } from '@/ui/useIsNarrowLayout';
+import { useIsTextEnlarged } from '@/ui/useIsTextEnlarged';
 
 import { TemplateTypeTile } from './TemplateTypeTile';
 import { useUnitFormatters } from './useUnitFormatters';
@@ -26,6 +27,7 @@ export function SessionRow({ session, today, onPress }: SessionRowProps): ReactE
   const { formatDate, formatRelativeDay } = useDateFormatters();
   const { formatDistance } = useUnitFormatters();
   const isNarrow = useIsNarrowLayout();
+  const isTextEnlarged = useIsTextEnlarged();
   const { templateName, type, localDate, distanceKm, perceivedEffort } = session;
 
   function formatSessionDate(): string {
@@ -49,7 +51,7 @@ export function SessionRow({ session, today, onPress }: SessionRowProps): ReactE
       title={templateName}
       subtitle={joinDetails(dateText, formatResult())}
       label={`${templateName}, ${durationText}`}
-      leading={<TemplateTypeTile type={type} />}
+      leading={!isTextEnlarged && <TemplateTypeTile type={type} />}
       trailing={
         <Text variant={isNarrow ? 'smallFigure' : 'figure'} maxFontSizeMultiplier={1.3}>
           {durationText}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import { QueryContent } from '@/ui/QueryContent';
 import { GroupLabel } from '@/ui/SectionHeader';
 import { Sheet } from '@/ui/Sheet';
 import { spacing } from '@/ui/tokens';
+import { VirtualList } from '@/ui/VirtualList';
 
 import { ProfileIllustration } from './ProfileIllustration';
 import { TemplateTypeTile } from './TemplateTypeTile';
@@ -115,7 +115,7 @@ export function TemplatePicker({
     }
     if (isVirtualized) {
       return (
-        <FlashList
+        <VirtualList
           data={items}
           keyExtractor={(item) => item.key}
           getItemType={(item) => item.kind}

@@ -53,7 +53,7 @@ export function getWeekStart(date: LocalDate, firstWeekday: Weekday): LocalDate 
   return getLocalDate(startOfWeek(parseLocalDate(date), { weekStartsOn: firstWeekday }));
 }
 
-export function listWeekDates(weekStart: LocalDate): LocalDate[] {
+function listWeekDates(weekStart: LocalDate): LocalDate[] {
   return Array.from({ length: 7 }, (_, offset) => addDaysToDate(weekStart, offset));
 }
 

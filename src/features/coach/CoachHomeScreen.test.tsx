@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { legsTemplate, tabataTemplate } from '@dev/scenarios/sampleTemplates';
 import { buildPlanEntry, buildSession } from '@dev/scenarios/scenarioData';
@@ -64,10 +65,27 @@ test('the workouts of both slots can be started', async () => {
   expect(screen.getByRole('button', { name: 'Start Classic Tabata' })).toBeOnTheScreen();
 });
 
-test('the duration of today’s repetition workout is an estimate in whole minutes', async () => {
-  await renderApp({ templates, planEntries: [buildPlanEntry(legsTemplate, today)] });
+describe('today’s repetition workout has an estimate in whole minutes', () => {
+  const defaultWindow = Dimensions.get('window');
 
-  expect(screen.getByLabelText('about 4 min')).toHaveTextContent(/^about\s*4\s*min$/);
+  async function renderWithFontScale(fontScale: number) {
+    Dimensions.set({ window: { ...defaultWindow, fontScale } });
+    await renderApp({ templates, planEntries: [buildPlanEntry(legsTemplate, today)] });
+  }
+
+  afterEach(() => act(async () => Dimensions.set({ window: defaultWindow })));
+
+  test('as a figure beside its name', async () => {
+    await renderWithFontScale(1);
+
+    expect(screen.getByLabelText('about 4 min')).toHaveTextContent(/^about\s*4\s*min$/);
+  });
+
+  test('below its name if text is enlarged', async () => {
+    await renderWithFontScale(2);
+
+    expect(screen.getByText('Strength · about 4 min · 1 exercise')).toBeOnTheScreen();
+  });
 });
 
 test.each(['Start Classic Tabata', 'Quick start Classic Tabata'])(

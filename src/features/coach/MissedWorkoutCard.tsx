@@ -34,7 +34,7 @@ export function MissedWorkoutCard(props: MissedWorkoutCardProps): ReactElement {
   const scheduleText = useEntryScheduleText(workout.entry, today);
   return (
     <Card style={styles.card}>
-      <Row gap="sm" justify="space-between">
+      <Row justify="space-between" wraps>
         <IconHeading icon={CalendarClock} title={t('coach.missed.title')} />
         {otherCount > 0 && (
           <Text variant="secondary" color="textMuted">

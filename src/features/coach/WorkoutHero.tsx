@@ -12,13 +12,11 @@ import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/Flex';
 import { Text } from '@/ui/Text';
 import { useIsNarrowLayout } from '@/ui/useIsNarrowLayout';
-
-/** The name beside the duration needs the width more. */
-const maxDurationFontScale = 1.2;
+import { useIsTextEnlarged } from '@/ui/useIsTextEnlarged';
 
 function DurationAffix({ text }: { text: string }): ReactElement {
   return (
-    <Text variant="secondary" color="textMuted" maxFontSizeMultiplier={maxDurationFontScale}>
+    <Text variant="secondary" color="textMuted">
       {text}
     </Text>
   );
@@ -38,7 +36,7 @@ function DurationFigure({
   return (
     <Row accessible role="group" aria-label={label} gap="xs" align="baseline">
       {isApproximate && <DurationAffix text={t('coach.estimatePrefix')} />}
-      <Text variant={variant} maxFontSizeMultiplier={maxDurationFontScale}>
+      <Text variant={variant}>
         {isApproximate ? roundToMinutes(durationSec) : formatDuration(durationSec)}
       </Text>
       {isApproximate && <DurationAffix text={t('workout.minutesUnit')} />}
@@ -55,16 +53,17 @@ interface WorkoutHeroProps {
 export function WorkoutHero({ definition, onStart }: WorkoutHeroProps): ReactElement {
   const { t } = useTranslation();
   const { segments, totals, typeName, durationText, detailText } = useTemplateSummary(definition);
+  const hasDurationFigure = !useIsTextEnlarged();
   return (
     <Column gap="md">
       <Row gap="md">
         <Column flex={1}>
           <Text variant="heading">{definition.name}</Text>
           <Text variant="secondary" color="textMuted">
-            {joinDetails(typeName, detailText)}
+            {joinDetails(typeName, hasDurationFigure ? null : durationText, detailText)}
           </Text>
         </Column>
-        <DurationFigure totals={totals} label={durationText} />
+        {hasDurationFigure && <DurationFigure totals={totals} label={durationText} />}
       </Row>
       <WorkoutProfile segments={segments} height={48} />
       <Button

@@ -63,7 +63,7 @@ function PastWorkoutForm({ workout }: { workout: PlannedWorkout | null }): React
 
   return (
     <SessionFormLayout
-      title={t(workout === null ? 'history.addPastWorkout' : 'plan.actions.markAsDone')}
+      title={t(workout === null ? 'history.form.pastWorkoutTitle' : 'plan.actions.markAsDone')}
       form={form}
       saveStatus={sessionSave.status}
     >

@@ -1,7 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { TemplateTypeFilter } from '@/components/TemplateTypeFilter';
 import type { TemplateType } from '@/domain/template/template';
@@ -11,6 +11,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Column } from '@/ui/Flex';
 import { IconTile } from '@/ui/IconTile';
 import { useScreenPadding } from '@/ui/Screen';
+import { VirtualList } from '@/ui/VirtualList';
 
 import { ConsistencyCards } from './ConsistencyCards';
 import type { HistoryListItem } from './historyListItems';
@@ -25,19 +26,18 @@ interface HistoryListProps {
   onEndReached: () => void;
 }
 
-/** Not a FlashList, which can throw when a filter or a deletion shrinks its data during layout. */
 export function HistoryList(props: HistoryListProps): ReactElement {
   const { items, type, onTypeChange, onEndReached } = props;
   const { t } = useTranslation();
   const today = useToday();
   return (
-    <FlatList
+    <VirtualList
       data={items}
       keyExtractor={(item) => item.key}
+      getItemType={(item) => item.kind}
       renderItem={({ item }) => <HistoryListRow item={item} today={today} />}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
-      windowSize={4}
       contentContainerStyle={useScreenPadding()}
       ListHeaderComponent={
         <Column gap="sm">

@@ -23,14 +23,13 @@ function listSessionLabels() {
     .map((row) => row.props.accessibilityLabel);
 }
 
-/** The test renderer has no layout, so the list gets its sizes from these events. */
-async function scrollListToEnd() {
-  const listChild = screen.getByRole('radio', { name: 'All' });
-  const layout = { width: 390, height: 800 };
-  const contentSize = { width: 390, height: 2400 };
-  fireEvent(listChild, 'contentSizeChange', contentSize.width, contentSize.height);
-  fireEvent.scroll(listChild, {
-    nativeEvent: { contentOffset: { x: 0, y: 1600 }, contentSize, layoutMeasurement: layout },
+async function scrollListTo(y: number) {
+  fireEvent.scroll(screen.getByRole('radio', { name: 'All' }), {
+    nativeEvent: {
+      contentOffset: { x: 0, y },
+      contentSize: { width: 390, height: y + 2000 },
+      layoutMeasurement: { width: 390, height: 2000 },
+    },
   });
   await waitUntilIdle();
 }
@@ -87,11 +86,10 @@ test('scrolling to the end loads the next page', async () => {
     sessions: [...firstPageSessions, buildSession(tabataTemplate, '2027-01-11')],
   });
 
-  // The list reports its end only once the first scroll event has rendered its last row.
-  await scrollListToEnd();
-  await scrollListToEnd();
+  await scrollListTo(1100);
+  await scrollListTo(1200);
 
-  expect(await screen.findByText('Classic Tabata')).toBeOnTheScreen();
+  expect(listSessionLabels()).toContain('Classic Tabata, 3:50');
 });
 
 test('the type filter limits the list', async () => {

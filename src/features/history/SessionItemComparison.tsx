@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SessionItemRow } from '@/components/SessionItemRow';
 import { useSetGroupFormatter } from '@/components/useSetGroupFormatter';
@@ -11,7 +11,10 @@ import type { TemplateType } from '@/domain/template/template';
 import { joinDetails } from '@/i18n/joinDetails';
 import { Column, Row } from '@/ui/Flex';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/tokens';
+import { maxFontScale, spacing } from '@/ui/tokens';
+
+/** Aligns the planned and actual values with each other, and at regular size with the name. */
+const labelWidth = 52;
 
 interface ComparisonLineProps {
   side: 'planned' | 'actual';
@@ -21,11 +24,12 @@ interface ComparisonLineProps {
 function ComparisonLine({ side, groups }: ComparisonLineProps): ReactElement {
   const { t } = useTranslation();
   const formatSetGroups = useSetGroupFormatter();
+  const minWidth = labelWidth * Math.min(useWindowDimensions().fontScale, maxFontScale);
   const label = t(`history.items.${side}`);
   const value = groups.length === 0 ? t('history.items.notDone') : formatSetGroups(groups);
   return (
     <Row accessible role="group" aria-label={`${label}: ${value}`} align="baseline" gap="xs">
-      <Text variant="caption" color="textMuted" style={styles.label}>
+      <Text variant="caption" color="textMuted" style={{ minWidth }}>
         {label}
       </Text>
       <Text
@@ -72,7 +76,5 @@ export function SessionItemComparison({
 
 const styles = StyleSheet.create({
   item: { paddingVertical: spacing.md },
-  // Aligns the values with the item's name.
-  label: { minWidth: 52 },
   value: { flex: 1 },
 });

@@ -11,7 +11,7 @@ export const coach = {
   upNext: 'Up next',
   firstWorkout: {
     title: 'Try it now — no setup needed',
-    description: 'Pick any move: 20 seconds on, 10\u00A0seconds\u00A0off.',
+    description: 'Pick any move: 20\u00A0seconds\u00A0on, 10\u00A0seconds\u00A0off.',
   },
   setup: {
     title: 'Make it your own',

@@ -66,6 +66,7 @@ export const history = {
     deleted: 'Session deleted',
   },
   form: {
+    pastWorkoutTitle: 'Past workout',
     chooseTemplate: 'Choose a template',
     chooseTemplateHint: 'Or describe the workout below',
     changeTemplate: '{{name}}, change template',

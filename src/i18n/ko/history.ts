@@ -68,6 +68,7 @@ export const history: typeof english = {
     deleted: '기록을 삭제했어요',
   },
   form: {
+    pastWorkoutTitle: '지난 운동',
     chooseTemplate: '템플릿 선택',
     chooseTemplateHint: '아래에 직접 입력해도 돼요',
     changeTemplate: '{{name}}, 템플릿 바꾸기',
