@@ -40,10 +40,19 @@ export function usePlannedWorkout(entryId: string | null): UseQueryResult<Planne
   );
 }
 
-export function useMonthSummaries(monthStart: LocalDate): UseQueryResult<DaySummariesByDate> {
+export interface MonthSummaries {
+  monthStart: LocalDate;
+  summariesByDate: DaySummariesByDate;
+}
+
+/** The result stays that of the previous month until `monthStart` has loaded. */
+export function useMonthSummaries(monthStart: LocalDate): UseQueryResult<MonthSummaries> {
   return useDatabaseQuery(
     ['monthSummaries', monthStart],
-    (executor) => getDaySummaries(executor, monthStart, getMonthEnd(monthStart)),
+    async (executor) => ({
+      monthStart,
+      summariesByDate: await getDaySummaries(executor, monthStart, getMonthEnd(monthStart)),
+    }),
     { keepsPreviousData: true },
   );
 }

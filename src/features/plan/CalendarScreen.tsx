@@ -1,32 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { MonthButtons } from '@/components/MonthButtons';
-import { MonthGrid } from '@/components/MonthGrid';
 import { getMonthStart, type LocalDate } from '@/domain/plan/localDate';
 import { useDateFormatters } from '@/i18n/useDateFormatters';
 import { useMonthSummaries } from '@/queries/plan';
-import { useFirstWeekday } from '@/services/useFirstWeekday';
 import { useToday } from '@/services/useToday';
 import { Button } from '@/ui/Button';
-import { Card } from '@/ui/Card';
 import { QueryContent } from '@/ui/QueryContent';
 import { Screen, ScreenScrollView } from '@/ui/Screen';
 import { TitleHeader } from '@/ui/TitleHeader';
-import { spacing } from '@/ui/tokens';
 import { useIsNarrowLayout } from '@/ui/useIsNarrowLayout';
 
-import { CalendarDay } from './CalendarDay';
-import { CalendarLegend } from './CalendarLegend';
+import { CalendarCard } from './CalendarCard';
 import { WeekAgenda } from './WeekAgenda';
 
 export function CalendarScreen(): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatters();
-  const navigation = useNavigation();
-  const firstWeekday = useFirstWeekday();
   const isNarrowLayout = useIsNarrowLayout();
   const today = useToday();
   // Null shows the current month, also after it changes at midnight.
@@ -36,9 +27,12 @@ export function CalendarScreen(): ReactElement {
   const hasTodayButton = monthStart !== currentMonthStart;
   const summariesQuery = useMonthSummaries(monthStart);
 
-  function showMonth(newMonthStart: LocalDate): void {
-    setOtherMonthStart(newMonthStart === currentMonthStart ? null : newMonthStart);
-  }
+  const showMonth = useCallback(
+    (newMonthStart: LocalDate) => {
+      setOtherMonthStart(newMonthStart === currentMonthStart ? null : newMonthStart);
+    },
+    [currentMonthStart],
+  );
 
   return (
     <Screen>
@@ -61,29 +55,10 @@ export function CalendarScreen(): ReactElement {
       />
       <ScreenScrollView>
         <QueryContent query={summariesQuery}>
-          {(summariesByDate) => (
-            <Card style={styles.calendarCard}>
-              <MonthGrid
-                monthStart={monthStart}
-                firstWeekday={firstWeekday}
-                onMonthChange={showMonth}
-                renderDay={(date) => (
-                  <CalendarDay
-                    date={date}
-                    today={today}
-                    summary={summariesByDate[date]}
-                    onPress={() => navigation.navigate('DayDetail', { date })}
-                  />
-                )}
-              />
-              <CalendarLegend />
-            </Card>
-          )}
+          {(month) => <CalendarCard month={month} today={today} onMonthChange={showMonth} />}
         </QueryContent>
         <WeekAgenda today={today} />
       </ScreenScrollView>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ calendarCard: { paddingHorizontal: spacing.sm } });

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { MonthGrid } from '@/components/MonthGrid';
+import type { LocalDate } from '@/domain/plan/localDate';
+import type { MonthSummaries } from '@/queries/plan';
+import { useFirstWeekday } from '@/services/useFirstWeekday';
+import { Card } from '@/ui/Card';
+import { spacing } from '@/ui/tokens';
+
+import { CalendarDay } from './CalendarDay';
+import { CalendarLegend } from './CalendarLegend';
+
+interface CalendarCardProps {
+  month: MonthSummaries;
+  today: LocalDate;
+  onMonthChange: (monthStart: LocalDate) => void;
+}
+
+export const CalendarCard = memo(function CalendarCard({
+  month: { monthStart, summariesByDate },
+  today,
+  onMonthChange,
+}: CalendarCardProps): ReactElement {
+  const navigation = useNavigation();
+  const firstWeekday = useFirstWeekday();
+  return (
+    <Card style={styles.card}>
+      <MonthGrid
+        monthStart={monthStart}
+        firstWeekday={firstWeekday}
+        onMonthChange={onMonthChange}
+        renderDay={(date) => (
+          <CalendarDay
+            date={date}
+            today={today}
+            summary={summariesByDate[date]}
+            onPress={() => navigation.navigate('DayDetail', { date })}
+          />
+        )}
+      />
+      <CalendarLegend />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({ card: { paddingHorizontal: spacing.sm } });
