@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList, type ViewToken } from '@shopify/flash-list';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import type { ViewToken } from '@shopify/flash-list';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { NoMatchState } from '@/components/NoMatchState';
@@ -9,6 +9,7 @@ import { emptyExerciseFilter, filterExercises } from '@/domain/exercise/filterEx
 import { Column } from '@/ui/Flex';
 import { ScreenScrollView } from '@/ui/Screen';
 import { maxContentWidth, screenMargin, spacing } from '@/ui/tokens';
+import { VirtualList } from '@/ui/VirtualList';
 
 import { cardMargin, ExerciseCard } from './ExerciseCard';
 import { ExerciseFilterChips } from './ExerciseFilterChips';
@@ -27,7 +28,9 @@ export function ExerciseCatalog(): ReactElement {
   const isFocused = useIsFocused();
   const columnCount = useColumnCount();
   const [filter, setFilter] = useState(emptyExerciseFilter);
-  const matchingExercises = useMemo(() => filterExercises(filter), [filter]);
+  // The previous cards stay on screen until the next list has rendered.
+  const shownFilter = useDeferredValue(filter);
+  const matchingExercises = useMemo(() => filterExercises(shownFilter), [shownFilter]);
   const [visibleIds, setVisibleIds] = useState<ExerciseId[]>([]);
 
   const handleViewableItemsChanged = useCallback(
@@ -46,9 +49,9 @@ export function ExerciseCatalog(): ReactElement {
           <NoMatchState area="exercises" onClearFilters={() => setFilter(emptyExerciseFilter)} />
         </ScreenScrollView>
       ) : (
-        <FlashList
-          // A new list starts at the top, and FlashList can throw if its data shrinks during layout.
-          key={JSON.stringify(filter)}
+        <VirtualList
+          // Each filter gets a new list, which starts at the top.
+          key={JSON.stringify(shownFilter)}
           data={matchingExercises}
           numColumns={columnCount}
           keyExtractor={(exercise) => exercise.id}
@@ -57,7 +60,6 @@ export function ExerciseCatalog(): ReactElement {
           )}
           viewabilityConfig={viewabilityConfig}
           onViewableItemsChanged={handleViewableItemsChanged}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.listContent}
         />
       )}

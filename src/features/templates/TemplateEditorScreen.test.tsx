@@ -158,7 +158,7 @@ describe('a keystroke in a 30-item editor', () => {
     await openStoredTemplate({ type: 'running', name: 'Long', stages });
 
     expect(await listLabelsRenderedBy('Group 30, Work, Duration, minutes', '2')).toEqual([
-      'Total · 18.4 km: 2:02:00',
+      'Total · 18.4\u00A0km: 2:02:00',
       'Decrease Group 30, Repeats',
       'Group 30, Repeats',
       'Increase Group 30, Repeats',

@@ -1,5 +1,5 @@
 import { useFormik, type FormikHelpers } from 'formik';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -65,8 +65,6 @@ export function TemplateEditorScreen({ route }: RootScreenProps<'TemplateEditor'
   });
   const { definition, errors } = validateForm(t, values, settings);
   const [firstError] = Object.values(errors);
-  // The screen starts to slide in without waiting for the cards, which are most of its render time.
-  const showsFields = useDeferredValue(true, false);
 
   return (
     <Screen>
@@ -87,9 +85,7 @@ export function TemplateEditorScreen({ route }: RootScreenProps<'TemplateEditor'
           isInvalid={errors.name !== undefined}
           setField={setFieldValue}
         />
-        {showsFields && (
-          <TypeFields values={values} setField={setFieldValue} scrollRef={scrollRef} />
-        )}
+        <TypeFields values={values} setField={setFieldValue} scrollRef={scrollRef} />
       </FormScrollView>
       <UnsavedChangesGuard hasChanges={dirty || hasUnsavedContent} isSaved={isSaved} />
     </Screen>

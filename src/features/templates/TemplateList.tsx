@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,15 +17,17 @@ function LoadedTemplateList({ templates }: { templates: Template[] }): ReactElem
   const { editTemplate, startTemplate, openMenu, requestDeletion, sheet } =
     useTemplateActions(templates);
   const [typeFilter, setTypeFilter] = useState<TemplateType | null>(null);
+  // The previous rows stay on screen until the next list has rendered.
+  const shownType = useDeferredValue(typeFilter);
   const matchingTemplates = useMemo(
-    () =>
-      templates.filter(({ definition }) => typeFilter === null || definition.type === typeFilter),
-    [templates, typeFilter],
+    () => templates.filter(({ definition }) => shownType === null || definition.type === shownType),
+    [templates, shownType],
   );
 
   // A new template is the first one. It must not be hidden by the filter or the scroll position.
   const [previousCount, setPreviousCount] = useState(templates.length);
   const [creationCount, setCreationCount] = useState(0);
+  const shownCreationCount = useDeferredValue(creationCount);
   if (templates.length !== previousCount) setPreviousCount(templates.length);
   if (templates.length > previousCount) {
     setCreationCount(creationCount + 1);
@@ -45,14 +47,14 @@ function LoadedTemplateList({ templates }: { templates: Template[] }): ReactElem
       <View style={styles.filter}>
         <TemplateTypeFilter value={typeFilter} onChange={setTypeFilter} />
       </View>
-      {typeFilter !== null && matchingTemplates.length === 0 ? (
+      {shownType !== null && matchingTemplates.length === 0 ? (
         <EmptyTemplateList
-          title={t('templates.noMatch.title', { type: t(`workout.types.${typeFilter}`) })}
+          title={t('templates.noMatch.title', { type: t(`workout.types.${shownType}`) })}
           message={t('templates.noMatch.message')}
         />
       ) : (
         <TemplateRows
-          key={`${typeFilter}-${creationCount}`}
+          key={`${shownType}-${shownCreationCount}`}
           templates={matchingTemplates}
           onPress={editTemplate}
           onStart={startTemplate}

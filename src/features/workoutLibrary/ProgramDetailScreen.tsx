@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { Button } from '@/ui/Button';
 import { NavigationBar } from '@/ui/NavigationBar';
 import { QueryContent } from '@/ui/QueryContent';
 import { Screen, ScreenFooter, useScreenPadding } from '@/ui/Screen';
+import { VirtualList } from '@/ui/VirtualList';
 
 import { LeaveProgramButton } from './LeaveProgramButton';
 import { ProgramOverview } from './ProgramOverview';
@@ -41,7 +41,7 @@ export function ProgramDetailScreen({
       <QueryContent query={progressQuery}>
         {() => (
           <>
-            <FlashList
+            <VirtualList
               data={program.weeks}
               renderItem={({ item, index }) => (
                 <ProgramWeekCard
@@ -51,7 +51,6 @@ export function ProgramDetailScreen({
                   onWorkoutPress={setSelectedWorkout}
                 />
               )}
-              maintainVisibleContentPosition={{ disabled: true }}
               ListHeaderComponent={<ProgramOverview program={program} progress={progress} />}
               contentContainerStyle={screenPadding}
             />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useTemplateSummary } from '@/components/useTemplateSummary';
 import { WorkoutProfile } from '@/components/WorkoutProfile';
 import type { TemplateDefinition } from '@/domain/template/template';
+import { roundToMinutes } from '@/domain/units/duration';
 import { joinDetails } from '@/i18n/joinDetails';
 import { Column } from '@/ui/Flex';
 import { Statistic } from '@/ui/Statistic';
@@ -25,7 +26,7 @@ export function WorkoutHero({ definition }: { definition: TemplateDefinition }):
       <WorkoutProfile segments={segments} height={72} />
       {totals.isApproximate ? (
         <Statistic
-          value={String(Math.round(totals.durationSec / 60))}
+          value={String(roundToMinutes(totals.durationSec))}
           unit={t('workout.minutesUnit')}
           label={t('library.estimatedDuration')}
         />

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { NoMatchState } from '@/components/NoMatchState';
 import { emptyWorkoutFilter, filterLibraryWorkouts } from '@/domain/library/libraryWorkouts';
@@ -9,6 +9,7 @@ import { NavigationBar } from '@/ui/NavigationBar';
 import { Screen, useScreenPadding } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { spacing } from '@/ui/tokens';
+import { VirtualList } from '@/ui/VirtualList';
 
 import { LibraryWorkoutCard } from './LibraryWorkoutCard';
 import { ProgramCarousel } from './ProgramCarousel';
@@ -22,13 +23,11 @@ export function WorkoutLibraryScreen(): ReactElement {
   return (
     <Screen>
       <NavigationBar title={t('library.title')} />
-      {/* FlashList can throw if a filter shrinks its data during layout. */}
-      <FlatList
+      <VirtualList
         data={workouts}
         keyExtractor={(workout) => workout.id}
+        getItemType={(workout) => workout.content.type}
         renderItem={({ item }) => <LibraryWorkoutCard workout={item} />}
-        initialNumToRender={4}
-        windowSize={3}
         ListHeaderComponent={
           <Column gap="md" style={styles.header}>
             <SectionHeader title={t('programs.title')} />

@@ -7,14 +7,13 @@ import { WorkoutProfile } from '@/components/WorkoutProfile';
 import { compileTimeline } from '@/domain/template/compileTimeline';
 import { getTimelineTotals } from '@/domain/template/segment';
 import type { TemplateDefinition } from '@/domain/template/template';
-import { formatDuration } from '@/domain/units/duration';
+import { formatDuration, roundToMinutes } from '@/domain/units/duration';
 import { sumBy } from '@/domain/units/numbers';
 import { joinDetails } from '@/i18n/joinDetails';
 import { FieldError } from '@/ui/FieldError';
 import { Column, Row } from '@/ui/Flex';
 import { Statistic } from '@/ui/Statistic';
 import { screenMargin, spacing } from '@/ui/tokens';
-import { useIsTextEnlarged } from '@/ui/useIsTextEnlarged';
 
 interface EditorTotalsProps {
   /** Null while a number is invalid. */
@@ -26,7 +25,6 @@ interface EditorTotalsProps {
 export function EditorTotals({ definition, errorMessage }: EditorTotalsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useUnitFormatters();
-  const isTextEnlarged = useIsTextEnlarged();
   const segments = definition === null ? [] : compileTimeline(definition);
   const { durationSec, isApproximate, distanceKm } = getTimelineTotals(segments);
   const setCount =
@@ -35,11 +33,10 @@ export function EditorTotals({ definition, errorMessage }: EditorTotalsProps): R
   const label = joinDetails(
     t(isApproximate ? 'templates.estimated' : 'templates.total'),
     distanceKm === null ? null : formatDistance(distanceKm),
-    // The totals do not scroll, so a second line would take space from the fields.
-    setCount === 0 || isTextEnlarged ? null : t('templates.setCount', { count: setCount }),
+    setCount === 0 ? null : t('templates.setCount', { count: setCount }),
   );
   const total = isApproximate
-    ? { value: `≈${Math.max(1, Math.round(durationSec / 60))}`, unit: t('workout.minutesUnit') }
+    ? { value: `≈${roundToMinutes(durationSec)}`, unit: t('workout.minutesUnit') }
     : { value: segments.length === 0 ? '–' : formatDuration(durationSec) };
 
   return (

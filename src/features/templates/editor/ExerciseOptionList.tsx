@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,6 +11,7 @@ import {
 } from '@/domain/exercise/exercise';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
+import { VirtualList } from '@/ui/VirtualList';
 
 import { ExerciseOption } from './ExerciseOption';
 
@@ -37,7 +37,7 @@ export function ExerciseOptionList({
   const { t } = useTranslation();
   const [visibleRows, setVisibleRows] = useState<OptionRow[]>([]);
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
       getItemType={(row) => typeof row}

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTemplateGroups, type ProgramGroup } from '@/components/useTemplateGroups';
 import type { Template } from '@/domain/template/template';
 import { screenMargin, spacing } from '@/ui/tokens';
+import { VirtualList } from '@/ui/VirtualList';
 
 import type { DeletionTarget } from './DeleteTemplatesSheet';
 import { ProgramGroupCard } from './ProgramGroupCard';
@@ -58,13 +58,11 @@ export const TemplateRows = memo(function TemplateRows({
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={[...ownTemplates, ...programRows]}
       keyExtractor={(row) => (isProgramGroup(row) ? row.enrollmentId : row.id)}
       getItemType={(row) => (isProgramGroup(row) ? 'program' : row.definition.type)}
       renderItem={renderRow}
-      // By default the list would keep a new first template scrolled out of sight.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
   );
