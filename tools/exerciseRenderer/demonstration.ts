@@ -1,5 +1,3 @@
-import type { Muscle } from '@/domain/exercise/exercise';
-
 import type { HandShape } from './anatomy/hand';
 import type { Transform } from './math/transform';
 import type { Bounds } from './math/vector';
@@ -26,8 +24,6 @@ export interface Prop {
 export interface Demonstration {
   view: View;
   handShape: HandShape;
-  /** Highlighted in addition to the catalog's muscles, where those are hidden from `view`. */
-  extraMuscles?: Muscle[];
   prop?: Prop;
   /** 2 if the loop shows one repetition on each side. The default is 1. */
   repCount?: number;

@@ -21,8 +21,6 @@ const FEET = { lateral: 90, forward: -950 };
 export const plank: Demonstration = {
   view: { azimuth: 58, elevation: 5, keyLight: 'low' },
   handShape: 'flat',
-  // The abs face the floor, so the side of the abdominal wall is highlighted with them.
-  extraMuscles: ['obliques'],
   stillPhase: 0.5,
   getPose(phase) {
     const lift = getHoldProgress(phase);

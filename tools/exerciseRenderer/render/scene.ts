@@ -35,12 +35,12 @@ export function createScene(
   skeletons: readonly Skeleton[],
   cellSize: number,
 ): Scene {
-  const { view, handShape, prop, extraMuscles = [] } = demonstration;
+  const { view, handShape, prop } = demonstration;
   const bindSkeleton = createBindSkeleton(skeletons);
   const appearance = {
     handShape,
     hasDumbbells: exercise.equipment === 'dumbbells',
-    targetMuscles: [...exercise.muscles, ...extraMuscles],
+    targetMuscles: exercise.muscles,
   };
   const coarseFigure = createFigure(bindSkeleton, appearance, OCCLUDER_CELL_SIZE_MM);
   const coarseProp = createPropMesh(prop, OCCLUDER_CELL_SIZE_MM);
