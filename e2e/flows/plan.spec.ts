@@ -62,6 +62,17 @@ test('a weekly routine is planned and survives a reload', async ({
   ]);
 });
 
+test('a drag too short to change the month opens no day', async ({ page, openApp, openTab }) => {
+  await openApp();
+  await openTab('Plan');
+  await expect(page.getByRole('button', { name: 'Friday, January 15' })).toBeVisible();
+
+  await swipeCalendar(page, { fromX: 355, toX: 325 });
+  await page.clock.runFor(1000);
+
+  await expect(page.getByRole('heading', { name: 'January' })).toBeVisible();
+});
+
 test('swiping the calendar changes the month in both directions', async ({
   page,
   openApp,
@@ -76,4 +87,15 @@ test('swiping the calendar changes the month in both directions', async ({
 
   await swipeCalendar(page, { fromX: 80, toX: 320 });
   await expect(page.getByRole('heading', { name: 'January' })).toBeVisible();
+});
+
+test('a day opens after a swipe', async ({ page, openApp, openTab, pressButton }) => {
+  await openApp();
+  await openTab('Plan');
+  await expect(page.getByRole('button', { name: 'Friday, January 15' })).toBeVisible();
+  await swipeCalendar(page, { fromX: 320, toX: 80 });
+
+  await pressButton('Tuesday, February 2');
+
+  await expect(page.getByRole('heading', { name: 'Tuesday' })).toBeVisible();
 });

@@ -49,7 +49,12 @@ export function DatePickerSheet(props: DatePickerSheetProps): ReactElement {
     if (isMonthEnabled(newMonthStart)) setMonthStart(newMonthStart);
   }
 
-  function renderDay(date: LocalDate): ReactElement {
+  function selectDay(date: LocalDate): void {
+    onClose();
+    onSelect(date);
+  }
+
+  function renderDay(date: LocalDate, onPress: () => void): ReactElement {
     const isEnabled = hasEnabledDate(date, date);
     const isSelected = date === value;
     return (
@@ -57,10 +62,7 @@ export function DatePickerSheet(props: DatePickerSheetProps): ReactElement {
         label={formatDate(date, 'weekdayMonthDay')}
         accessibilityState={{ selected: isSelected }}
         disabled={!isEnabled}
-        onPress={() => {
-          onClose();
-          onSelect(date);
-        }}
+        onPress={() => onPress()}
         style={[
           styles.day,
           date === today && styles.today,
@@ -98,6 +100,7 @@ export function DatePickerSheet(props: DatePickerSheetProps): ReactElement {
           monthStart={monthStart}
           firstWeekday={firstWeekday}
           onMonthChange={showMonth}
+          onDayPress={selectDay}
           renderDay={renderDay}
         />
       </View>

@@ -24,17 +24,25 @@ interface MonthGridProps {
   firstWeekday: Weekday;
   /** Called with the adjacent month after a horizontal swipe. */
   onMonthChange: (monthStart: LocalDate) => void;
-  renderDay: (date: LocalDate) => ReactNode;
+  /** Not called for a release that ends a swipe. */
+  onDayPress: (date: LocalDate) => void;
+  renderDay: (date: LocalDate, onPress: () => void) => ReactNode;
 }
 
 export function MonthGrid({
   monthStart,
   firstWeekday,
   onMonthChange,
+  onDayPress,
   renderDay,
 }: MonthGridProps): ReactElement {
   const { formatWeekday } = useDateFormatters();
-  const { swipeGesture, slideStyle } = useMonthSwipe(monthStart, onMonthChange);
+  const { swipeGesture, slideStyle, isSwiping } = useMonthSwipe(monthStart, onMonthChange);
+
+  function handleDayPress(date: LocalDate): void {
+    if (!isSwiping.get()) onDayPress(date);
+  }
+
   return (
     <GestureDetector gesture={swipeGesture} touchAction="pan-y">
       <View collapsable={false} style={styles.grid}>
@@ -59,7 +67,7 @@ export function MonthGrid({
               {week.map((date, columnIndex) => (
                 // The date is the key, so that a press cannot carry over to another month's day.
                 <View key={date ?? columnIndex} style={styles.column}>
-                  {date !== null && renderDay(date)}
+                  {date !== null && renderDay(date, () => handleDayPress(date))}
                 </View>
               ))}
             </Row>

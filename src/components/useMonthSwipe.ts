@@ -7,6 +7,7 @@ import {
   withSequence,
   withTiming,
   type AnimatedStyle,
+  type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -23,6 +24,8 @@ interface MonthSwipe {
   swipeGesture: PanGesture;
   /** Follows the drag, and slides a new month in from its side however it was selected. */
   slideStyle: AnimatedStyle<ViewStyle>;
+  /** True from the start of a drag until the grid has settled or changed its month. */
+  isSwiping: SharedValue<boolean>;
 }
 
 export function useMonthSwipe(
@@ -30,6 +33,7 @@ export function useMonthSwipe(
   onMonthChange: (monthStart: LocalDate) => void,
 ): MonthSwipe {
   const offset = useSharedValue(0);
+  const isSwiping = useSharedValue(false);
   const previousMonthStartRef = useRef(monthStart);
 
   useLayoutEffect(() => {
@@ -51,13 +55,14 @@ export function useMonthSwipe(
   const swipeGesture = Gesture.Pan()
     .activeOffsetX([-activationDistance, activationDistance])
     .failOffsetY([-activationDistance, activationDistance])
+    .onStart(() => isSwiping.set(true))
     .onChange(({ translationX }) => offset.set(translationX * dragResistance))
     .onEnd(({ translationX }, isSuccessful) => {
-      offset.set(withTiming(0, { duration: motionDurationMs }));
+      offset.set(withTiming(0, { duration: motionDurationMs }, () => isSwiping.set(false)));
       if (isSuccessful && Math.abs(translationX) >= minSwipeDistance) {
         scheduleOnRN(changeMonthBy, -Math.sign(translationX));
       }
     });
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  return { swipeGesture, slideStyle };
+  return { swipeGesture, slideStyle, isSwiping };
 }

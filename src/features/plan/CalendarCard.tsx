@@ -31,12 +31,13 @@ export const CalendarCard = memo(function CalendarCard({
         monthStart={monthStart}
         firstWeekday={firstWeekday}
         onMonthChange={onMonthChange}
-        renderDay={(date) => (
+        onDayPress={(date) => navigation.navigate('DayDetail', { date })}
+        renderDay={(date, onPress) => (
           <CalendarDay
             date={date}
             today={today}
             summary={summariesByDate[date]}
-            onPress={() => navigation.navigate('DayDetail', { date })}
+            onPress={onPress}
           />
         )}
       />
