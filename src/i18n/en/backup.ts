@@ -24,6 +24,8 @@ export const backup = {
     exportCsv: 'Export CSV',
     preparing: 'Preparing the file…',
     failed: 'The file couldn’t be created. Check your phone’s free storage and try again.',
+    tooLarge:
+      'Your data is over the {{megabyteCount}} MB that a backup can hold. Export your history as CSV, then delete some old sessions.',
     advice:
       'You choose where each file goes. Keep a backup somewhere other than this phone, such as a cloud drive.',
   },

@@ -26,6 +26,8 @@ export const backup: typeof english = {
     exportCsv: 'CSV 내보내기',
     preparing: '파일 준비 중…',
     failed: '파일을 만들지 못했어요. 휴대폰 저장 공간을 확인하고 다시 시도해 주세요.',
+    tooLarge:
+      '데이터가 백업 한도인 {{megabyteCount}}MB를 넘어요. 기록을 CSV로 내보낸 뒤 오래된 기록을 일부 삭제해 주세요.',
     advice:
       '파일을 보낼 곳은 직접 골라요. 백업은 클라우드 드라이브처럼 이 휴대폰이 아닌 곳에 보관해 주세요.',
   },

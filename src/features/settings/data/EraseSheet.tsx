@@ -48,7 +48,7 @@ export function EraseSheet(props: EraseSheetProps): ReactElement {
       onClose={handleClose}
       footer={
         <>
-          {backupExport.isError && <FieldError message={t('backup.export.failed')} />}
+          <FieldError message={backupExport.errorMessage} />
           {hasFailed && <FieldError message={t('backup.erase.failed')} />}
           <Button
             title={t(isErasing ? 'backup.erase.progress' : 'backup.erase.confirm')}

@@ -41,7 +41,7 @@ export function ExportCard(props: ExportCardProps): ReactElement {
       <Text variant="secondary" color="textMuted">
         {message}
       </Text>
-      {fileExport.isError && <FieldError message={t('backup.export.failed')} />}
+      <FieldError message={fileExport.errorMessage} />
       <Button
         title={fileExport.isPending ? t('backup.export.preparing') : button.title}
         icon={Share}

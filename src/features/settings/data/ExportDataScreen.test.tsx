@@ -61,6 +61,16 @@ test('shares a backup of a database that rejects writes', async () => {
   expect(parseBackupText(getLastSharedFile(app).content)).toMatchObject({ backup: records });
 });
 
+test('a backup that a restore would refuse names the size limit', async () => {
+  // JSON escapes each control character to six bytes.
+  const session = { ...records.sessions[0], note: '\u0001'.repeat(17_000_000) };
+  await openExportScreen({ sessions: [session] });
+
+  await pressButton('Create backup');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/over the 100 MB/);
+});
+
 test('a failed export shows an error and does not count as a backup', async () => {
   const { services } = await openExportScreen();
   services.files.shareFile.mockRejectedValueOnce(new Error('no space left on device'));

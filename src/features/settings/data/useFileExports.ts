@@ -6,6 +6,7 @@ import { getLocalDate } from '@/domain/plan/localDate';
 import { speedUnitSymbols } from '@/domain/units/speed';
 import { useBulkReads, useRecordBackupTime } from '@/queries/backup';
 import { useSettings } from '@/queries/settings';
+import { maxBackupByteCount, maxBackupMegabyteCount } from '@/serialization/backup/backupFormat';
 import { serializeBackup } from '@/serialization/backup/serializeBackup';
 import { serializeHistoryCsv } from '@/serialization/csv/serializeHistoryCsv';
 import { useServices } from '@/services/ServicesContext';
@@ -15,15 +16,26 @@ import { useSingleFlight } from '@/ui/useSingleFlight';
 export interface FileExport {
   start: () => void;
   isPending: boolean;
-  isError: boolean;
+  errorMessage: string | undefined;
 }
 
+class BackupTooLargeError extends Error {}
+
 function useFileExport(exportFile: () => Promise<void>): FileExport {
-  const { mutateAsync, isPending, isError } = useMutation({
+  const { t } = useTranslation();
+  const { mutateAsync, isPending, error } = useMutation({
     mutationFn: exportFile,
     meta: { showsOwnError: true },
   });
-  return { start: useSingleFlight(mutateAsync), isPending, isError };
+
+  function getErrorMessage(): string | undefined {
+    if (error === null) return undefined;
+    return error instanceof BackupTooLargeError
+      ? t('backup.export.tooLarge', { megabyteCount: maxBackupMegabyteCount })
+      : t('backup.export.failed');
+  }
+
+  return { start: useSingleFlight(mutateAsync), isPending, errorMessage: getErrorMessage() };
 }
 
 export function useBackupExport(): FileExport {
@@ -32,11 +44,17 @@ export function useBackupExport(): FileExport {
   const recordBackupTime = useRecordBackupTime();
   return useFileExport(async () => {
     const backup = await readBackup();
+    const content = serializeBackup(backup);
+    // The user must not rely on a file that a restore would refuse.
+    const byteCount = new TextEncoder().encode(content).length;
+    if (byteCount > maxBackupByteCount) {
+      throw new BackupTooLargeError(`backup of ${byteCount} bytes exceeds ${maxBackupByteCount}`);
+    }
     await files.shareFile({
       // With the time in its name, a backup made after an erase cannot replace the one before it.
       name: `workout-backup-${lightFormat(backup.createdAt, 'yyyy-MM-dd-HHmmss')}.json`,
       mimeType: 'application/json',
-      content: serializeBackup(backup),
+      content,
     });
     recordBackupTime.mutate(backup.createdAt);
   });
