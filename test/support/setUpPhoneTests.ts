@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { format } from 'node:util';
-import { TextInput } from 'react-native';
+import { Dimensions, TextInput } from 'react-native';
 import { toast } from 'sonner-native';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -15,6 +15,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
 }));
+
+// The preset's default window is 750 pt wide, with text at 200 %.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 // React Native's TextInput mock omits this method.
 TextInput.prototype.setSelection = jest.fn();
