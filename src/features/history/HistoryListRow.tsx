@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -33,7 +33,10 @@ interface HistoryListRowProps {
 }
 
 /** Each session draws its own part of the week's card, so that the list can recycle single rows. */
-export function HistoryListRow({ item, today }: HistoryListRowProps): ReactElement {
+export const HistoryListRow = memo(function HistoryListRow({
+  item,
+  today,
+}: HistoryListRowProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   if (item.kind === 'week') return <WeekHeader totals={item.totals} today={today} />;
@@ -48,7 +51,7 @@ export function HistoryListRow({ item, today }: HistoryListRowProps): ReactEleme
       />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   weekHeader: { paddingTop: spacing.sm, paddingBottom: spacing.md },
