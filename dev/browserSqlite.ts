@@ -45,7 +45,7 @@ function createPersistingConnection(database: SqlJsDatabase): SqlConnection {
     async execute(sql, parameters) {
       const rows = await connection.execute(sql, parameters);
       if (/^(BEGIN|COMMIT|ROLLBACK)/.test(sql)) isInTransaction = sql === 'BEGIN';
-      else if (!/^\s*(SELECT|WITH)/.test(sql)) hasUnsavedWrite = true;
+      else if (!/^\s*(SELECT|WITH|PRAGMA)/.test(sql)) hasUnsavedWrite = true;
 
       if (hasUnsavedWrite && !isInTransaction) {
         hasUnsavedWrite = false;
