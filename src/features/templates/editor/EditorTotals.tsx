@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -26,6 +26,8 @@ export function EditorTotals({ definition, errorMessage }: EditorTotalsProps): R
   const { t } = useTranslation();
   const { formatDistance } = useUnitFormatters();
   const segments = definition === null ? [] : compileTimeline(definition);
+  // A typed digit is shown before the profile's bars are redrawn.
+  const profileSegments = useDeferredValue(segments);
   const { durationSec, isApproximate, distanceKm } = getTimelineTotals(segments);
   const setCount =
     definition?.type === 'strength' ? sumBy(definition.items, (item) => item.setCount) : 0;
@@ -46,7 +48,7 @@ export function EditorTotals({ definition, errorMessage }: EditorTotalsProps): R
       </Column>
       <Column flex={1}>
         {errorMessage === undefined ? (
-          <WorkoutProfile segments={segments} height={48} maxBarCount={40} />
+          <WorkoutProfile segments={profileSegments} height={48} maxBarCount={40} />
         ) : (
           <FieldError message={errorMessage} />
         )}
