@@ -1,4 +1,3 @@
-
 import { openDatabase } from '@/database/openDatabase';
 import { updateSettings } from '@/database/settingsRepository';
 import { runWrite, type WriteContext } from '@/database/writeContext';
