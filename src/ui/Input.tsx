@@ -32,7 +32,7 @@ export function Input({
   const inputRef = ref ?? fallbackRef;
   // Android applies selectTextOnFocus again when a focused input is laid out. An input that
   // resizes with its text would lose its first typed digit to the second.
-  const wouldReselectText = Platform.OS === 'android' && (isFocused || value === '');
+  const wouldReselectText = Platform.OS === 'android' && isFocused;
 
   // iOS applies selectTextOnFocus only in focus(), which a tap on the text itself can bypass.
   function selectValueOnIos(): void {
@@ -52,7 +52,7 @@ export function Input({
       keyboardAppearance={use(ColorSchemeContext)}
       maxFontSizeMultiplier={maxFontScale}
       placeholderTextColor={colors.textMuted}
-      selectTextOnFocus={selectTextOnFocus && !wouldReselectText}
+      selectTextOnFocus={selectTextOnFocus && value !== '' && !wouldReselectText}
       onFocus={(event) => {
         setIsFocused(true);
         selectValueOnIos();
