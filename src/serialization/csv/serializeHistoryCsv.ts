@@ -26,7 +26,8 @@ export interface HistoryCsvOptions {
   };
 }
 
-type Cells = Partial<Record<HistoryCsvColumn, string | number | null>>;
+type Cell = string | number | null;
+type Cells = Partial<Record<HistoryCsvColumn, Cell>>;
 
 /** Without it, Excel decodes the file in the system code page and garbles Korean. */
 const byteOrderMark = '\uFEFF';
@@ -74,12 +75,16 @@ function listSetCells({ type, segments }: Session, options: HistoryCsvOptions): 
       setCountByItemIndex.set(segment.itemIndex, setNumber);
       // For the other types, the intensity only colours the profile chart.
       const intensity = type === 'cycling' ? options.labels.intensities[segment.intensity] : null;
-      return { ...getSegmentCells(segment, options), setNumber, intensity };
+      return { setNumber, intensity, ...getSegmentCells(segment, options) };
     });
 }
 
+function createRow(sessionCells: Cells, setCells: Cells = {}): Cell[] {
+  return historyCsvColumns.map((column) => sessionCells[column] ?? setCells[column] ?? null);
+}
+
 /** Only the first row has the session's totals, so that the sum of such a column is correct. */
-function listSessionRows(session: Session, options: HistoryCsvOptions): Cells[] {
+function listSessionRows(session: Session, options: HistoryCsvOptions): Cell[][] {
   const identityCells: Cells = {
     date: session.localDate,
     startTime: hasKnownStartTime(session) ? lightFormat(session.startedAt, 'HH:mm') : null,
@@ -93,10 +98,10 @@ function listSessionRows(session: Session, options: HistoryCsvOptions): Cells[] 
     perceivedEffort: session.perceivedEffort,
     note: session.note,
   };
-  const [firstSetCells = {}, ...otherSetCells] = listSetCells(session, options);
+  const [firstSetCells, ...otherSetCells] = listSetCells(session, options);
   return [
-    { ...identityCells, ...firstSetCells, ...totalCells },
-    ...otherSetCells.map((setCells) => ({ ...identityCells, ...setCells })),
+    createRow({ ...identityCells, ...totalCells }, firstSetCells),
+    ...otherSetCells.map((setCells) => createRow(identityCells, setCells)),
   ];
 }
 
@@ -106,9 +111,7 @@ export function serializeHistoryCsv(
   options: HistoryCsvOptions,
 ): string {
   const rows = sessions.flatMap((session) => listSessionRows(session, options));
-  const csv = unparse([options.labels.columns, ...rows], {
-    columns: [...historyCsvColumns],
-    header: false,
+  const csv = unparse([createRow(options.labels.columns), ...rows], {
     escapeFormulae: formulaPattern,
   });
   return byteOrderMark + csv;
