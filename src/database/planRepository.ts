@@ -36,10 +36,11 @@ export async function getNextSortOrder(
   return row?.sortOrder ?? 0;
 }
 
-async function createOpenEntry(
+/** An unsaved entry at the end of its slot. */
+export async function createOpenEntry(
   { transaction, nowMs, createId }: WriteContext,
   { date, slot, templateId }: NewPlanEntry,
-  seriesId: string | null,
+  seriesId: string | null = null,
 ): Promise<PlanEntry> {
   return {
     id: createId(),
@@ -58,7 +59,7 @@ async function createOpenEntry(
 
 export async function addPlanEntry(context: WriteContext, newEntry: NewPlanEntry): Promise<void> {
   await assertTemplateExists(context.transaction, newEntry.templateId);
-  const entry = await createOpenEntry(context, newEntry, null);
+  const entry = await createOpenEntry(context, newEntry);
   await insertRows(context.transaction, planEntriesTable, [entry]);
 }
 

@@ -29,7 +29,7 @@ import { assignTrainingDates, type ProgramSchedule } from '@/domain/program/prog
 
 import type { SqlExecutor } from './database';
 import { selectEnrollments, upsertEnrollments } from './enrollmentRows';
-import { getNextSortOrder, movePlanEntry } from './planRepository';
+import { createOpenEntry, movePlanEntry } from './planRepository';
 import { planEntriesTable } from './planTables';
 import { selectTemplates } from './selectTemplates';
 import { getStoredSettings, updateSettings } from './settingsRepository';
@@ -88,7 +88,6 @@ async function createProgramEntries(
   enrollmentId: string,
   { programId, schedule, settings }: EnrollmentRequest,
 ): Promise<void> {
-  const { transaction, nowMs, createId } = context;
   const { slot } = schedule;
   const datedWorkouts = assignTrainingDates(listProgramWorkouts(programsById[programId]), schedule);
   const templateIdsByWorkout = new Map<BundledWorkout, string>();
@@ -102,21 +101,10 @@ async function createProgramEntries(
       templateId = (await createTemplate(context, definition, enrollmentId)).id;
       templateIdsByWorkout.set(workout, templateId);
     }
-    entries.push({
-      id: createId(),
-      date,
-      slot,
-      templateId,
-      sortOrder: await getNextSortOrder(transaction, { date, slot }),
-      sessionId: null,
-      seriesId: null,
-      enrollmentId,
-      programWorkoutIndex,
-      isSkipped: false,
-      updatedAt: nowMs,
-    });
+    const entry = await createOpenEntry(context, { date, slot, templateId });
+    entries.push({ ...entry, enrollmentId, programWorkoutIndex });
   }
-  await insertRows(transaction, planEntriesTable, entries);
+  await insertRows(context.transaction, planEntriesTable, entries);
 }
 
 /** Idempotent: it writes nothing while the same program is active. */
