@@ -1,5 +1,6 @@
 import type { StoredSetting } from '@/domain/backup/backup';
-import { settingsSchema, type Settings } from '@/domain/settings/settings';
+import type { Settings } from '@/domain/settings/settings';
+import { settingsSchema } from '@/domain/settings/settingsSchema';
 
 import type { SqlExecutor } from './database';
 import { selectRows, upsertRows, type Table } from './table';

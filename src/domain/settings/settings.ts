@@ -1,10 +1,7 @@
-import { z } from 'zod';
-
-import { languages, type Language } from '../language';
-import { templateLimits } from '../template/limits';
-import { distanceUnits } from '../units/distance';
+import type { Language } from '../language';
+import type { DistanceUnit } from '../units/distance';
 import type { NumberRange } from '../units/numbers';
-import { weightUnits } from '../units/weight';
+import type { WeightUnit } from '../units/weight';
 
 export const themePreferences = ['system', 'light', 'dark'] as const;
 
@@ -13,34 +10,26 @@ export type RepTempo = (typeof repTempos)[number];
 
 export const speechRateRange: NumberRange = { min: 0.7, max: 1.5 };
 
-const personalSpeedKmh = z
-  .number()
-  .min(templateLimits.speedKmh.min)
-  .max(templateLimits.speedKmh.max)
-  .nullable();
-
-export const settingsSchema = z.object({
-  isVoiceEnabled: z.boolean(),
-  voiceLanguage: z.enum(languages),
-  speechRate: z.number().min(speechRateRange.min).max(speechRateRange.max),
-  isCountdownEnabled: z.boolean(),
-  isRepCountingEnabled: z.boolean(),
-  repTempo: z.enum(repTempos),
-  isBeepEnabled: z.boolean(),
-  isDuckingEnabled: z.boolean(),
-  isHapticsEnabled: z.boolean(),
-  appLanguage: z.enum(languages),
-  theme: z.enum(themePreferences),
-  distanceUnit: z.enum(distanceUnits),
-  weightUnit: z.enum(weightUnits),
+export interface Settings {
+  isVoiceEnabled: boolean;
+  voiceLanguage: Language;
+  speechRate: number;
+  isCountdownEnabled: boolean;
+  isRepCountingEnabled: boolean;
+  repTempo: RepTempo;
+  isBeepEnabled: boolean;
+  isDuckingEnabled: boolean;
+  isHapticsEnabled: boolean;
+  appLanguage: Language;
+  theme: (typeof themePreferences)[number];
+  distanceUnit: DistanceUnit;
+  weightUnit: WeightUnit;
   /** Null until the user has been asked. */
-  walkSpeedKmh: personalSpeedKmh,
+  walkSpeedKmh: number | null;
   /** Null until the user has been asked. */
-  easyRunSpeedKmh: personalSpeedKmh,
-  lastBackupAt: z.number().int().nullable(),
-});
-
-export type Settings = z.infer<typeof settingsSchema>;
+  easyRunSpeedKmh: number | null;
+  lastBackupAt: number | null;
+}
 
 export function getDefaultSettings(deviceLanguage: Language): Settings {
   return {

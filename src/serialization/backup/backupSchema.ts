@@ -12,7 +12,7 @@ import {
   type SessionItem,
   type SessionSegment,
 } from '@/domain/session/session';
-import { settingsSchema } from '@/domain/settings/settings';
+import { settingsSchema } from '@/domain/settings/settingsSchema';
 import { templateLimits } from '@/domain/template/limits';
 import { intensities, segmentKinds } from '@/domain/template/segment';
 import { templateTypes, type Template } from '@/domain/template/template';
