@@ -24,7 +24,7 @@ export const test = baseTest.extend<PreviewFixtures>({
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.message));
     page.on('console', (message) => {
-      if (message.type() === 'error') errors.push(message.text());
+      if (message.type() === 'error') errors.push(`${message.text()} at ${message.location().url}`);
     });
     // Disconnects hot reloading, so that saving a file cannot restart the app during a test.
     await page.routeWebSocket(/./, () => {});
