@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/ui/Flex';
 import { Statistic } from '@/ui/Statistic';
+import { useIsNarrowLayout } from '@/ui/useIsNarrowLayout';
 
 const countedKinds = ['templates', 'planEntries', 'sessions'] as const;
 
@@ -13,6 +14,7 @@ interface RecordStatisticsProps {
 
 export function RecordStatistics({ counts, isCentered }: RecordStatisticsProps): ReactElement {
   const { t } = useTranslation();
+  const size = useIsNarrowLayout() ? 'figure' : 'statistic';
   return (
     <Row gap="md" wraps>
       {countedKinds.map((kind) => (
@@ -20,6 +22,7 @@ export function RecordStatistics({ counts, isCentered }: RecordStatisticsProps):
           key={kind}
           value={t('backup.number', { value: counts[kind] })}
           label={t(`backup.recordKinds.${kind}`)}
+          size={size}
           isCentered={isCentered}
         />
       ))}
