@@ -7,7 +7,8 @@ import { insertRows, selectRows, upsertRows } from './table';
 import { findTemplate } from './templateRepository';
 import type { WriteContext } from './writeContext';
 
-export type NewPlanEntry = Pick<PlanEntry, 'date' | 'slot' | 'templateId'>;
+export type NewPlanEntry = Pick<PlanEntry, 'date' | 'slot' | 'templateId'> &
+  Partial<Pick<PlanEntry, 'seriesId' | 'enrollmentId' | 'programWorkoutIndex'>>;
 export type PlanEntryMove = Pick<PlanEntry, 'id' | 'date' | 'slot'>;
 export type PlanEntrySkip = Pick<PlanEntry, 'id' | 'isSkipped'>;
 export type PlanEntryRepeat = Pick<PlanEntry, 'id'> & WeeklyRepeat;
@@ -25,7 +26,7 @@ async function assertTemplateExists(executor: SqlExecutor, templateId: string): 
 }
 
 /** The `sortOrder` that puts an entry after all others in the slot. */
-export async function getNextSortOrder(
+async function getNextSortOrder(
   executor: SqlExecutor,
   { date, slot }: Pick<PlanEntry, 'date' | 'slot'>,
 ): Promise<number> {
@@ -37,23 +38,20 @@ export async function getNextSortOrder(
 }
 
 /** An unsaved entry at the end of its slot. */
-export async function createOpenEntry(
+async function createOpenEntry(
   { transaction, nowMs, createId }: WriteContext,
-  { date, slot, templateId }: NewPlanEntry,
-  seriesId: string | null = null,
+  newEntry: NewPlanEntry,
 ): Promise<PlanEntry> {
   return {
     id: createId(),
-    date,
-    slot,
-    templateId,
-    sortOrder: await getNextSortOrder(transaction, { date, slot }),
+    sortOrder: await getNextSortOrder(transaction, newEntry),
     sessionId: null,
-    seriesId,
+    seriesId: null,
     enrollmentId: null,
     programWorkoutIndex: null,
     isSkipped: false,
     updatedAt: nowMs,
+    ...newEntry,
   };
 }
 
@@ -110,7 +108,7 @@ export async function repeatPlanEntry(
   const seriesId = entry.seriesId ?? createId();
   const entries: PlanEntry[] = [{ ...entry, seriesId, updatedAt: nowMs }];
   for (const date of newDates) {
-    entries.push(await createOpenEntry(context, { date, slot, templateId }, seriesId));
+    entries.push(await createOpenEntry(context, { date, slot, templateId, seriesId }));
   }
   await upsertRows(transaction, planEntriesTable, entries);
   return newDates.length;

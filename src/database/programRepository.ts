@@ -29,11 +29,11 @@ import { assignTrainingDates, type ProgramSchedule } from '@/domain/program/prog
 
 import type { SqlExecutor } from './database';
 import { selectEnrollments, upsertEnrollments } from './enrollmentRows';
-import { createOpenEntry, movePlanEntry } from './planRepository';
+import { addPlanEntry, movePlanEntry } from './planRepository';
 import { planEntriesTable } from './planTables';
 import { selectTemplates } from './selectTemplates';
 import { getStoredSettings, updateSettings } from './settingsRepository';
-import { insertRows, selectRows } from './table';
+import { selectRows } from './table';
 import { createTemplate, updateTemplate } from './templateRepository';
 import type { WriteContext } from './writeContext';
 
@@ -91,7 +91,6 @@ async function createProgramEntries(
   const { slot } = schedule;
   const datedWorkouts = assignTrainingDates(listProgramWorkouts(programsById[programId]), schedule);
   const templateIdsByWorkout = new Map<BundledWorkout, string>();
-  const entries: PlanEntry[] = [];
   for (const [programWorkoutIndex, { item: workout, date }] of datedWorkouts.entries()) {
     let templateId = templateIdsByWorkout.get(workout);
     if (templateId === undefined) {
@@ -101,10 +100,8 @@ async function createProgramEntries(
       templateId = (await createTemplate(context, definition, enrollmentId)).id;
       templateIdsByWorkout.set(workout, templateId);
     }
-    const entry = await createOpenEntry(context, { date, slot, templateId });
-    entries.push({ ...entry, enrollmentId, programWorkoutIndex });
+    await addPlanEntry(context, { date, slot, templateId, enrollmentId, programWorkoutIndex });
   }
-  await insertRows(context.transaction, planEntriesTable, entries);
 }
 
 /** Idempotent: it writes nothing while the same program is active. */
