@@ -16,8 +16,8 @@ const FOREARM_SECTIONS: LoftSection[] = [
 ];
 
 export function createArmTissues(arm: Arm, side: Side, handShape: HandShape): Tissue[] {
-  const onArm = createBoneLocator(arm.upperArm, side);
-  const upperArm = createCapsule(onArm(0, 20, 0), onArm(0, 295, 0), 46, 35);
+  const getArmPoint = createBoneLocator(arm.upperArm, side);
+  const upperArm = createCapsule(getArmPoint(0, 20, 0), getArmPoint(0, 295, 0), 46, 35);
   const forearm = createLoft(arm.twist, FOREARM_SECTIONS);
   return [
     { name: 'base', blendRadius: 0, innerBlendRadius: 8, shapes: [upperArm, forearm] },
@@ -29,26 +29,26 @@ export function createArmTissues(arm: Arm, side: Side, handShape: HandShape): Ti
 }
 
 function createUpperArmMuscles(arm: Arm, side: Side): Tissue[] {
-  const onArm = createBoneLocator(arm.upperArm, side);
+  const getArmPoint = createBoneLocator(arm.upperArm, side);
   const outward = getBoneDirection(arm.upperArm, side, [0, 0, 1]);
-  const tricepsLongHead = createSpindle(onArm(-8, 20, -27), onArm(-4, 285, -17), {
+  const tricepsLongHead = createSpindle(getArmPoint(-8, 20, -27), getArmPoint(-4, 285, -17), {
     width: 36,
     depth: 38,
     outward,
     taper: -0.1,
   });
-  const tricepsLateralHead = createSpindle(onArm(23, 50, -17), onArm(15, 260, -15), {
+  const tricepsLateralHead = createSpindle(getArmPoint(23, 50, -17), getArmPoint(15, 260, -15), {
     width: 29,
     depth: 30,
     outward,
     taper: -0.1,
   });
-  const brachialis = createSpindle(onArm(17, 110, 8), onArm(12, 295, 8), {
+  const brachialis = createSpindle(getArmPoint(17, 110, 8), getArmPoint(12, 295, 8), {
     width: 26,
     depth: 24,
     outward,
   });
-  const biceps = createSpindle(onArm(-3, 60, 23), onArm(-2, 280, 27), {
+  const biceps = createSpindle(getArmPoint(-3, 60, 23), getArmPoint(-2, 280, 27), {
     width: 36,
     depth: 37,
     outward,
@@ -63,33 +63,33 @@ function createUpperArmMuscles(arm: Arm, side: Side): Tissue[] {
 }
 
 function createDeltoid(arm: Arm, side: Side): Tissue {
-  const onClavicle = createBoneLocator(arm.clavicle, side);
-  const onArm = createBoneLocator(arm.upperArm, side);
+  const getClaviclePoint = createBoneLocator(arm.clavicle, side);
+  const getArmPoint = createBoneLocator(arm.upperArm, side);
   const forward = getBoneDirection(arm.upperArm, side, [0, 0, 1]);
-  const lateralHead = createSpindle(onArm(20, -36, 0), onArm(32, 140, 2), {
+  const lateralHead = createSpindle(getArmPoint(20, -36, 0), getArmPoint(32, 140, 2), {
     width: 46,
     depth: 40,
     outward: getBoneDirection(arm.upperArm, side, [1, 0, 0]),
     taper: -0.3,
   });
-  const frontHead = createSpindle(onClavicle(135, 8, 14), onArm(22, 118, 22), {
+  const frontHead = createSpindle(getClaviclePoint(135, 8, 14), getArmPoint(22, 118, 22), {
     width: 36,
     depth: 35,
     outward: forward,
     taper: -0.15,
   });
-  const rearHead = createSpindle(onClavicle(135, 14, -62), onArm(26, 115, -18), {
+  const rearHead = createSpindle(getClaviclePoint(135, 14, -62), getArmPoint(26, 115, -18), {
     width: 36,
     depth: 33,
     outward: forward,
     taper: -0.15,
   });
-  const joint = createSphere(onArm(0, 8, 0), 53);
+  const joint = createSphere(getArmPoint(0, 8, 0), 53);
   // The deltoid shortens and thickens as it raises the arm.
   const [, armDrop] = getBoneDirection(arm.upperArm, side, [0, 1, 0]);
   const contraction = smoothstep(1, 0, armDrop);
   const bellyRadius = lerp(40, 59, contraction);
-  const bellyCenter = add(onArm(0, 52, 0), [0, 8 * contraction, 0]);
+  const bellyCenter = add(getArmPoint(0, 52, 0), [0, 8 * contraction, 0]);
   const belly = createEllipsoid(bellyCenter, [bellyRadius, 88, bellyRadius], arm.upperArm.rotation);
   return {
     name: 'deltoids',
@@ -100,17 +100,17 @@ function createDeltoid(arm: Arm, side: Side): Tissue {
 }
 
 function createForearmMuscles(arm: Arm, side: Side): Tissue[] {
-  const onArm = createBoneLocator(arm.upperArm, side);
-  const onForearm = createBoneLocator(arm.forearm, side);
-  const onTwist = createBoneLocator(arm.twist, side);
+  const getArmPoint = createBoneLocator(arm.upperArm, side);
+  const getForearmPoint = createBoneLocator(arm.forearm, side);
+  const getTwistPoint = createBoneLocator(arm.twist, side);
   const outward = getBoneDirection(arm.forearm, side, [1, 0, 0]);
-  const brachioradialis = createSpindle(onArm(18, 245, 4), onTwist(0, 190, 14), {
+  const brachioradialis = createSpindle(getArmPoint(18, 245, 4), getTwistPoint(0, 190, 14), {
     width: 23,
     depth: 24,
     outward,
     taper: -0.15,
   });
-  const flexors = createSpindle(onForearm(-18, 0, 0), onTwist(-6, 200, -6), {
+  const flexors = createSpindle(getForearmPoint(-18, 0, 0), getTwistPoint(-6, 200, -6), {
     width: 27,
     depth: 26,
     outward,

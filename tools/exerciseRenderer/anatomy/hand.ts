@@ -58,21 +58,25 @@ const PHALANGES = [
 ];
 
 export function createHandTissues(hand: Transform, side: Side, handShape: HandShape): Tissue[] {
-  const onHand = createBoneLocator(hand, side);
+  const getHandPoint = createBoneLocator(hand, side);
   const articulation = ARTICULATIONS[handShape];
-  const thumbJoint = onHand(...articulation.thumbJoint);
-  const wrist = createEllipsoid(onHand(0, 4, 0), [17, 22, 24], hand.rotation);
-  const palm = createRoundedBox(onHand(-2, 56, 0), [14, 44, 38], 13.5, hand.rotation);
-  const thumbBase = createCapsule(onHand(-8, 22, 16), thumbJoint, 18, 12);
-  const thumb = createCapsule(thumbJoint, onHand(...articulation.thumbTip), 12, 9.5);
+  const thumbJoint = getHandPoint(...articulation.thumbJoint);
+  const wrist = createEllipsoid(getHandPoint(0, 4, 0), [17, 22, 24], hand.rotation);
+  const palm = createRoundedBox(getHandPoint(-2, 56, 0), [14, 44, 38], 13.5, hand.rotation);
+  const thumbBase = createCapsule(getHandPoint(-8, 22, 16), thumbJoint, 18, 12);
+  const thumb = createCapsule(thumbJoint, getHandPoint(...articulation.thumbTip), 12, 9.5);
   return [
     { name: 'base', blendRadius: 8, innerBlendRadius: 12, shapes: [wrist, palm, thumbBase] },
     createTissue('base', 3, thumb),
-    ...FINGERS.map((finger) => createFinger(finger, articulation, onHand)),
+    ...FINGERS.map((finger) => createFinger(finger, articulation, getHandPoint)),
   ];
 }
 
-function createFinger(finger: Finger, articulation: Articulation, onHand: BoneLocator): Tissue {
+function createFinger(
+  finger: Finger,
+  articulation: Articulation,
+  getHandPoint: BoneLocator,
+): Tissue {
   const sidewaysSlope = finger.knuckle[2] * articulation.spread;
   const shapes: Shape[] = [];
   let start = finger.knuckle;
@@ -81,7 +85,9 @@ function createFinger(finger: Finger, articulation: Articulation, onHand: BoneLo
     angle += toRadians(getElement(articulation.flexion, jointIndex));
     const direction: Vector = [-Math.sin(angle), Math.cos(angle), sidewaysSlope];
     const end = addScaled(start, direction, length * finger.lengthScale);
-    shapes.push(createCapsule(onHand(...start), onHand(...end), startRadius, endRadius));
+    shapes.push(
+      createCapsule(getHandPoint(...start), getHandPoint(...end), startRadius, endRadius),
+    );
     start = end;
   }
   return { name: 'base', blendRadius: 4, innerBlendRadius: 1, shapes };

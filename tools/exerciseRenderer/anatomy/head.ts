@@ -58,16 +58,16 @@ export function getHairCoverage([, height, forward]: Vector): number {
 
 export function getHairThickness(point: Vector): number {
   const tiltedHeight = point[1] + HAIR_FADE.forwardTilt * point[2];
-  const topShare = smoothstep(HAIR_FADE.start, HAIR_FADE.end, tiltedHeight);
-  return getHairCoverage(point) * lerp(HAIR_THICKNESS.sides, HAIR_THICKNESS.top, topShare);
+  const topWeight = smoothstep(HAIR_FADE.start, HAIR_FADE.end, tiltedHeight);
+  return getHairCoverage(point) * lerp(HAIR_THICKNESS.sides, HAIR_THICKNESS.top, topWeight);
 }
 
 function createPairedFeatures(side: Side): Tissue[] {
-  const onHead = (...point: Vector): Vector => mirrorVector(side, point);
-  const brow = createCapsule(onHead(10, 1702, 86), onHead(42, 1704, 72), 7);
-  const eyeSocket = createEllipsoid(onHead(33, 1685, 104), [18, 9, 16]);
+  const getHeadPoint = (...point: Vector): Vector => mirrorVector(side, point);
+  const brow = createCapsule(getHeadPoint(10, 1702, 86), getHeadPoint(42, 1704, 72), 7);
+  const eyeSocket = createEllipsoid(getHeadPoint(33, 1685, 104), [18, 9, 16]);
   const earRotation = combineRotations(rotateY(getSideSign(side) * -22), rotateX(-12));
-  const ear = createEllipsoid(onHead(73, 1674, -3), [8, 24, 14], earRotation);
+  const ear = createEllipsoid(getHeadPoint(73, 1674, -3), [8, 24, 14], earRotation);
   return [
     createTissue('base', 12, brow),
     createTissue('cavity', 18, eyeSocket),

@@ -26,9 +26,9 @@ const SHIN_SECTIONS: LoftSection[] = [
 const KNEE_RADIUS = 44;
 
 export function createLegTissues(leg: Leg, side: Side): Tissue[] {
-  const onThigh = createBoneLocator(leg.thigh, side);
-  const onShin = createBoneLocator(leg.shin, side);
-  const patellaCenter = lerpVector(onThigh(0, 425, 31), onShin(0, -5, 31), 0.5);
+  const getThighPoint = createBoneLocator(leg.thigh, side);
+  const getShinPoint = createBoneLocator(leg.shin, side);
+  const patellaCenter = lerpVector(getThighPoint(0, 425, 31), getShinPoint(0, -5, 31), 0.5);
   return [
     {
       name: 'base',
@@ -47,9 +47,9 @@ export function createLegTissues(leg: Leg, side: Side): Tissue[] {
 }
 
 function createThighMuscles({ thigh }: Leg, side: Side): Tissue[] {
-  const onThigh = createBoneLocator(thigh, side);
+  const getThighPoint = createBoneLocator(thigh, side);
   const forward = getBoneDirection(thigh, side, [0, 0, 1]);
-  const adductors = createSpindle(onThigh(-42, 0, 0), onThigh(-28, 350, -5), {
+  const adductors = createSpindle(getThighPoint(-42, 0, 0), getThighPoint(-28, 350, -5), {
     width: 48,
     depth: 40,
     outward: getBoneDirection(thigh, side, [1, 0, 0]),
@@ -57,23 +57,27 @@ function createThighMuscles({ thigh }: Leg, side: Side): Tissue[] {
   });
   const hamstringSize = { width: 38, depth: 42, outward: forward };
   const semitendinosus = createSpindle(
-    onThigh(-14, 40, -45),
-    onThigh(-22, 400, -26),
+    getThighPoint(-14, 40, -45),
+    getThighPoint(-22, 400, -26),
     hamstringSize,
   );
-  const bicepsFemoris = createSpindle(onThigh(38, 40, -44), onThigh(22, 400, -26), hamstringSize);
-  const vastusLateralis = createSpindle(onThigh(54, 30, 12), onThigh(27, 415, 16), {
+  const bicepsFemoris = createSpindle(
+    getThighPoint(38, 40, -44),
+    getThighPoint(22, 400, -26),
+    hamstringSize,
+  );
+  const vastusLateralis = createSpindle(getThighPoint(54, 30, 12), getThighPoint(27, 415, 16), {
     width: 57,
     depth: 43,
     outward: getBoneDirection(thigh, side, [1, 0, 0.35]),
   });
-  const vastusMedialis = createSpindle(onThigh(-22, 150, 38), onThigh(-27, 425, 18), {
+  const vastusMedialis = createSpindle(getThighPoint(-22, 150, 38), getThighPoint(-27, 425, 18), {
     width: 37,
     depth: 36,
     outward: getBoneDirection(thigh, side, [-1, 0, 1]),
     taper: 0.25,
   });
-  const rectusFemoris = createSpindle(onThigh(10, 10, 52), onThigh(2, 390, 42), {
+  const rectusFemoris = createSpindle(getThighPoint(10, 10, 52), getThighPoint(2, 390, 42), {
     width: 39,
     depth: 41,
     outward: forward,
@@ -89,21 +93,21 @@ function createThighMuscles({ thigh }: Leg, side: Side): Tissue[] {
 }
 
 function createShinMuscles({ shin }: Leg, side: Side): Tissue[] {
-  const onShin = createBoneLocator(shin, side);
+  const getShinPoint = createBoneLocator(shin, side);
   const outward = getBoneDirection(shin, side, [0, 0, 1]);
-  const medialCalf = createSpindle(onShin(-20, -10, -32), onShin(-15, 300, -28), {
+  const medialCalf = createSpindle(getShinPoint(-20, -10, -32), getShinPoint(-15, 300, -28), {
     width: 35,
     depth: 39,
     outward,
     taper: -0.1,
   });
-  const lateralCalf = createSpindle(onShin(24, -10, -30), onShin(18, 270, -28), {
+  const lateralCalf = createSpindle(getShinPoint(24, -10, -30), getShinPoint(18, 270, -28), {
     width: 32,
     depth: 35,
     outward,
     taper: -0.1,
   });
-  const tibialis = createSpindle(onShin(20, 40, 20), onShin(8, 360, 12), {
+  const tibialis = createSpindle(getShinPoint(20, 40, 20), getShinPoint(8, 360, 12), {
     width: 22,
     depth: 23,
     outward,

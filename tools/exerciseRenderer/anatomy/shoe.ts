@@ -31,10 +31,10 @@ const SOLE_SECTIONS: LoftSection[] = [
 const SQUARENESS = { upper: 0.35, sole: 0.9 };
 
 export function createShoeTissues(foot: Transform, side: Side): Tissue[] {
-  const onFoot = createBoneLocator(foot, side);
+  const getFootPoint = createBoneLocator(foot, side);
   const loftTransform = toWorldTransform(foot, FOOT_TO_LOFT);
   const upper = createLoft(loftTransform, UPPER_SECTIONS, SQUARENESS.upper);
-  const collar = createCapsule(onFoot(0, 30, 0), onFoot(0, 6, -2), 40, 39);
+  const collar = createCapsule(getFootPoint(0, 30, 0), getFootPoint(0, 6, -2), 40, 39);
   const sole = createLoft(loftTransform, SOLE_SECTIONS, SQUARENESS.sole);
   return [{ name: 'base', blendRadius: 0, innerBlendRadius: 8, shapes: [upper, collar, sole] }];
 }

@@ -49,23 +49,23 @@ export function createTorsoTissues(skeleton: Skeleton): Tissue[] {
 }
 
 function createBackMuscles(limbs: Limbs, side: Side): Tissue[] {
-  const onTorso = (...point: Vector): Vector => mirrorVector(side, point);
-  const onClavicle = createBoneLocator(limbs.clavicle, side);
-  const onArm = createBoneLocator(limbs.upperArm, side);
-  const latInsertion = lerpVector(onTorso(170, 1440, -45), onArm(-10, 40, -20), 0.3);
+  const getTorsoPoint = (...point: Vector): Vector => mirrorVector(side, point);
+  const getClaviclePoint = createBoneLocator(limbs.clavicle, side);
+  const getArmPoint = createBoneLocator(limbs.upperArm, side);
+  const latInsertion = lerpVector(getTorsoPoint(170, 1440, -45), getArmPoint(-10, 40, -20), 0.3);
   return [
     {
       name: 'lats',
       blendRadius: 25,
       innerBlendRadius: 15,
       shapes: [
-        createSpindle(onTorso(60, 1080, -35), latInsertion, {
+        createSpindle(getTorsoPoint(60, 1080, -35), latInsertion, {
           width: 62,
           depth: 38,
-          outward: onTorso(0.7, 0, -1),
+          outward: getTorsoPoint(0.7, 0, -1),
           taper: 0.25,
         }),
-        createCapsule(onTorso(118, 1340, -52), onArm(-8, 50, -12), 36, 28),
+        createCapsule(getTorsoPoint(118, 1340, -52), getArmPoint(-8, 50, -12), 36, 28),
       ],
     },
     {
@@ -73,8 +73,8 @@ function createBackMuscles(limbs: Limbs, side: Side): Tissue[] {
       blendRadius: 28,
       innerBlendRadius: 15,
       shapes: [
-        createCapsule(onTorso(20, 1522, -30), onClavicle(150, 18, -28), 41, 32),
-        createSpindle(onTorso(35, 1540, -60), onTorso(18, 1200, -90), {
+        createCapsule(getTorsoPoint(20, 1522, -30), getClaviclePoint(150, 18, -28), 41, 32),
+        createSpindle(getTorsoPoint(35, 1540, -60), getTorsoPoint(18, 1200, -90), {
           width: 48,
           depth: 32,
           outward: FORWARD,
@@ -85,13 +85,17 @@ function createBackMuscles(limbs: Limbs, side: Side): Tissue[] {
     createTissue(
       'infraspinatus',
       25,
-      createEllipsoid(onTorso(105, 1385, -78), [62, 70, 30], rotateY(getSideSign(side) * -24)),
+      createEllipsoid(
+        getTorsoPoint(105, 1385, -78),
+        [62, 70, 30],
+        rotateY(getSideSign(side) * -24),
+      ),
     ),
-    createTissue('rhomboids', 10, createEllipsoid(onTorso(58, 1370, -88), [72, 135, 30])),
+    createTissue('rhomboids', 10, createEllipsoid(getTorsoPoint(58, 1370, -88), [72, 135, 30])),
     createTissue(
       'erectors',
       18,
-      createSpindle(onTorso(30, 960, -58), onTorso(35, 1330, -73), {
+      createSpindle(getTorsoPoint(30, 960, -58), getTorsoPoint(35, 1330, -73), {
         width: 28,
         depth: 28,
         outward: FORWARD,
@@ -101,25 +105,25 @@ function createBackMuscles(limbs: Limbs, side: Side): Tissue[] {
 }
 
 function createAbdominalWall(side: Side): Tissue[] {
-  const onTorso = (...point: Vector): Vector => mirrorVector(side, point);
-  const oblique = createSpindle(onTorso(108, 1220, 30), onTorso(108, 965, 28), {
+  const getTorsoPoint = (...point: Vector): Vector => mirrorVector(side, point);
+  const oblique = createSpindle(getTorsoPoint(108, 1220, 30), getTorsoPoint(108, 965, 28), {
     width: 55,
     depth: 29,
-    outward: onTorso(1, 0, 0.45),
+    outward: getTorsoPoint(1, 0, 0.45),
     taper: 0.15,
   });
   const serratusSlips = SERRATUS_SLIPS.map(({ start, end }) =>
-    createSpindle(onTorso(...start), onTorso(...end), {
+    createSpindle(getTorsoPoint(...start), getTorsoPoint(...end), {
       width: 16,
       depth: 13,
-      outward: onTorso(1, 0, 0.6),
+      outward: getTorsoPoint(1, 0, 0.6),
     }),
   );
   const upperAbdominals = ABDOMINAL_ROWS.map(({ center, pitch }) => {
     const rotation = combineRotations(rotateY(getSideSign(side) * 11), rotateX(pitch));
-    return createEllipsoid(onTorso(...center), [39, 44, 21], rotation);
+    return createEllipsoid(getTorsoPoint(...center), [39, 44, 21], rotation);
   });
-  const lowerAbdominal = createSpindle(onTorso(32, 1110, 82), onTorso(16, 920, 74), {
+  const lowerAbdominal = createSpindle(getTorsoPoint(32, 1110, 82), getTorsoPoint(16, 920, 74), {
     width: 35,
     depth: 21,
     outward: FORWARD,
@@ -135,12 +139,12 @@ function createAbdominalWall(side: Side): Tissue[] {
 
 function createChestMuscles(limbs: Limbs, side: Side): Tissue[] {
   const sign = getSideSign(side);
-  const onTorso = (...point: Vector): Vector => mirrorVector(side, point);
-  const onClavicle = createBoneLocator(limbs.clavicle, side);
-  const onArm = createBoneLocator(limbs.upperArm, side);
+  const getTorsoPoint = (...point: Vector): Vector => mirrorVector(side, point);
+  const getClaviclePoint = createBoneLocator(limbs.clavicle, side);
+  const getArmPoint = createBoneLocator(limbs.upperArm, side);
   const pectoralRotation = combineRotations(rotateY(sign * 13), rotateX(-21), rotateZ(sign * 12));
-  const collarbone = createCapsule(onClavicle(6, -4, 20), onClavicle(140, -12, -8), 8);
-  const sternomastoid = createSpindle(onTorso(10, 1450, 38), onTorso(50, 1670, -14), {
+  const collarbone = createCapsule(getClaviclePoint(6, -4, 20), getClaviclePoint(140, -12, -8), 8);
+  const sternomastoid = createSpindle(getTorsoPoint(10, 1450, 38), getTorsoPoint(50, 1670, -14), {
     width: 14,
     depth: 15,
     outward: FORWARD,
@@ -151,13 +155,13 @@ function createChestMuscles(limbs: Limbs, side: Side): Tissue[] {
       blendRadius: 11,
       innerBlendRadius: 22,
       shapes: [
-        createEllipsoid(onTorso(72, 1368, 79), [90, 74, 27], pectoralRotation),
-        createCapsule(onTorso(33, 1323, 100), onTorso(105, 1326, 83), 16, 19),
-        createCapsule(onTorso(112, 1345, 69), onArm(-5, 40, 12), 28, 22),
-        createSpindle(onTorso(8, 1415, 62), onArm(0, 25, 20), {
+        createEllipsoid(getTorsoPoint(72, 1368, 79), [90, 74, 27], pectoralRotation),
+        createCapsule(getTorsoPoint(33, 1323, 100), getTorsoPoint(105, 1326, 83), 16, 19),
+        createCapsule(getTorsoPoint(112, 1345, 69), getArmPoint(-5, 40, 12), 28, 22),
+        createSpindle(getTorsoPoint(8, 1415, 62), getArmPoint(0, 25, 20), {
           width: 40,
           depth: 23,
-          outward: onTorso(0.2, 0.6, 1),
+          outward: getTorsoPoint(0.2, 0.6, 1),
         }),
       ],
     },
@@ -167,19 +171,19 @@ function createChestMuscles(limbs: Limbs, side: Side): Tissue[] {
 }
 
 function createGlutes(limbs: Limbs, side: Side): Tissue[] {
-  const onTorso = (...point: Vector): Vector => mirrorVector(side, point);
-  const onThigh = createBoneLocator(limbs.thigh, side);
-  const insertion = lerpVector(onTorso(85, 820, -60), onThigh(0, 120, -52), 0.5);
-  const maximus = createSpindle(onTorso(56, 1035, -42), insertion, {
+  const getTorsoPoint = (...point: Vector): Vector => mirrorVector(side, point);
+  const getThighPoint = createBoneLocator(limbs.thigh, side);
+  const insertion = lerpVector(getTorsoPoint(85, 820, -60), getThighPoint(0, 120, -52), 0.5);
+  const maximus = createSpindle(getTorsoPoint(56, 1035, -42), insertion, {
     width: 78,
     depth: 68,
     outward: FORWARD,
     taper: 0.1,
   });
-  const medius = createSpindle(onTorso(100, 1040, -26), onTorso(126, 870, -32), {
+  const medius = createSpindle(getTorsoPoint(100, 1040, -26), getTorsoPoint(126, 870, -32), {
     width: 56,
     depth: 34,
-    outward: onTorso(1, 0, -0.45),
+    outward: getTorsoPoint(1, 0, -0.45),
   });
   return [createTissue('glutes', 22, maximus), createTissue('glutes', 22, medius)];
 }

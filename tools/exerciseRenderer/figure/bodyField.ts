@@ -58,8 +58,8 @@ function joinParts(distances: BodyParts<number>, point: Vector, skeleton: Skelet
   }
   for (const side of SIDES) {
     const shoulderDistance = vec3.distance(point, skeleton[side].upperArm.position);
-    const joinShare = smoothstep(ARM_JOIN_RANGE.end, ARM_JOIN_RANGE.start, shoulderDistance);
-    distance = smoothMin(distance, arm[side], JOIN_RADIUS.arm * joinShare);
+    const joinWeight = smoothstep(ARM_JOIN_RANGE.end, ARM_JOIN_RANGE.start, shoulderDistance);
+    distance = smoothMin(distance, arm[side], JOIN_RADIUS.arm * joinWeight);
   }
   return Math.min(distance, shoe.left, shoe.right);
 }

@@ -10,7 +10,7 @@ import {
   type MuscleCoverage,
 } from './material';
 import { getGluteCoverage, getShortsCoverage } from './shorts';
-import { getRegionShares } from './skinWeights';
+import { getRegionWeights } from './skinWeights';
 import { getHairCoverage } from '../anatomy/head';
 import { FAR_DISTANCE_MM, getTissueDistance, type Tissue } from '../anatomy/tissue';
 import { lerp, smoothstep } from '../math/scalar';
@@ -55,9 +55,9 @@ export function getBodyMaterial(
   targetMuscles: readonly Muscle[],
 ): Material {
   const { point, partDistances } = sample;
-  const shares = getRegionShares(point, partDistances, skeleton);
-  const { thigh, foot } = skeleton[shares.legSide];
-  const isOnHead = partDistances.head < MAXIMUM_HAIR_DISTANCE_MM && shares.arm === 0;
+  const regionWeights = getRegionWeights(point, partDistances, skeleton);
+  const { thigh, foot } = skeleton[regionWeights.legSide];
+  const isOnHead = partDistances.head < MAXIMUM_HAIR_DISTANCE_MM && regionWeights.arm === 0;
 
   const skin = paintMuscles(MATERIALS.skin, getMuscleCoverage(sample, targetMuscles));
   const shorts = targetMuscles.includes('glutes')
@@ -65,9 +65,9 @@ export function getBodyMaterial(
     : MATERIALS.shorts;
   const shoe = getShoeMaterial(toLocalPoint(foot, point));
   const layers: [material: Material, coverage: number][] = [
-    [shorts, getShortsCoverage(point, shares, thigh)],
+    [shorts, getShortsCoverage(point, regionWeights, thigh)],
     [MATERIALS.hair, isOnHead ? getHairCoverage(point) : 0],
-    [shoe, getCoverage(SHOE_MARGIN_MM - partDistances.shoe[shares.legSide])],
+    [shoe, getCoverage(SHOE_MARGIN_MM - partDistances.shoe[regionWeights.legSide])],
   ];
   return layers.reduce(
     (below, [material, coverage]) => mixMaterials(below, material, coverage),
@@ -91,7 +91,7 @@ function getMuscleCoverage(
   targetMuscles: readonly Muscle[],
 ): MuscleCoverage {
   const nearest = { base: FAR_DISTANCE_MM, target: FAR_DISTANCE_MM, other: FAR_DISTANCE_MM };
-  let [firstMuscle, secondMuscle] = [FAR_DISTANCE_MM, FAR_DISTANCE_MM];
+  let [nearestMuscleDistance, secondMuscleDistance] = [FAR_DISTANCE_MM, FAR_DISTANCE_MM];
   for (const tissue of nearbyTissues) {
     if (tissue.name === 'cavity') continue;
     const isTarget = targetMuscles.some((muscle) =>
@@ -104,13 +104,16 @@ function getMuscleCoverage(
     }
     const role = isTarget ? 'target' : 'other';
     nearest[role] = Math.min(nearest[role], distance);
-    secondMuscle = Math.min(secondMuscle, Math.max(firstMuscle, distance));
-    firstMuscle = Math.min(firstMuscle, distance);
+    secondMuscleDistance = Math.min(
+      secondMuscleDistance,
+      Math.max(nearestMuscleDistance, distance),
+    );
+    nearestMuscleDistance = Math.min(nearestMuscleDistance, distance);
   }
   return {
     highlight: getCoverage(Math.min(nearest.base, nearest.other) - nearest.target),
     groove:
-      smoothstep(GROOVE.width, 0, secondMuscle - firstMuscle) *
-      getCoverage(nearest.base - firstMuscle),
+      smoothstep(GROOVE.width, 0, secondMuscleDistance - nearestMuscleDistance) *
+      getCoverage(nearest.base - nearestMuscleDistance),
   };
 }

@@ -1,6 +1,6 @@
 /** The shorts, and the glutes that are drawn over them when an exercise targets the glutes. */
 import { getCoverage, type MuscleCoverage } from './material';
-import type { RegionShares } from './skinWeights';
+import type { RegionWeights } from './skinWeights';
 import { smoothstep, toDegrees } from '../math/scalar';
 import {
   combineRotations,
@@ -29,13 +29,18 @@ const getGluteDistance = createEllipsoid(
 /** Bundles run down and outward. Their grooves make the area read as muscle and not as a patch. */
 const GLUTE_BUNDLES = { spacing: 42, slope: 0.5, grooveHalfWidth: 6, grooveDepth: 0.85 };
 
-export function getShortsCoverage(point: Vector, shares: RegionShares, thigh: Transform): number {
+export function getShortsCoverage(
+  point: Vector,
+  regionWeights: RegionWeights,
+  thigh: Transform,
+): number {
   const thighPoint = toLocalPoint(thigh, point);
   // Measured as if the figure stood upright, so that a raised thigh stays below the waist.
-  const standingPoint = lerpVector(point, add(thigh.position, thighPoint), shares.leg ** 2);
-  const hemDepth = shares.leg > shares.trunk ? HEM_DISTANCE_MM + thighPoint[1] : Infinity;
+  const standingPoint = lerpVector(point, add(thigh.position, thighPoint), regionWeights.leg ** 2);
+  const hemDepth =
+    regionWeights.leg > regionWeights.trunk ? HEM_DISTANCE_MM + thighPoint[1] : Infinity;
   const depth = Math.min(getWaistDepth(standingPoint), hemDepth);
-  return getCoverage(depth) * (1 - shares.arm);
+  return getCoverage(depth) * (1 - regionWeights.arm);
 }
 
 export function getGluteCoverage(point: Vector, thigh: Transform): MuscleCoverage {

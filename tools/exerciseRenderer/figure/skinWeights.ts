@@ -10,8 +10,8 @@ import type { Arm, Leg, Skeleton } from '../skeleton/skeleton';
 
 export type BoneWeight = [bone: Transform, weight: number];
 
-/** How much a surface point belongs to each region. The shares add up to 1. */
-export interface RegionShares {
+/** How much a surface point belongs to each region. The weights add up to 1. */
+export interface RegionWeights {
   trunk: number;
   arm: number;
   leg: number;
@@ -43,19 +43,19 @@ const HINGE_HALF_WIDTH = { knee: 50, elbow: 50, wrist: 20 };
 const ARM_HALF_WIDTH = { shoulder: 60, freeArm: 4 };
 const CROTCH_HALF_WIDTH = 20;
 
-export function getRegionShares(
+export function getRegionWeights(
   point: Vector,
   distances: BodyParts<number>,
   skeleton: Skeleton,
-): RegionShares {
+): RegionWeights {
   const legDistances = mapSides((side) => Math.min(distances.leg[side], distances.shoe[side]));
   const legSide = legDistances.left < legDistances.right ? 'left' : 'right';
   const armSide = distances.arm.left < distances.arm.right ? 'left' : 'right';
   const trunkDistance = Math.min(distances.torso, distances.head);
 
   const shoulderDistance = vec3.distance(point, skeleton[armSide].upperArm.position);
-  const freeArmShare = getBlend('freeArmByShoulderDistance', shoulderDistance);
-  const halfWidth = lerp(ARM_HALF_WIDTH.shoulder, ARM_HALF_WIDTH.freeArm, freeArmShare);
+  const freeArmWeight = getBlend('freeArmByShoulderDistance', shoulderDistance);
+  const halfWidth = lerp(ARM_HALF_WIDTH.shoulder, ARM_HALF_WIDTH.freeArm, freeArmWeight);
   const armProximity = Math.min(trunkDistance, legDistances[legSide]) - distances.arm[armSide];
   const arm = smoothstep(-halfWidth, halfWidth, armProximity);
   const leg = (1 - arm) * getBlend('legByProximity', trunkDistance - legDistances[legSide]);
@@ -68,24 +68,24 @@ export function getBoneWeights(
   distances: BodyParts<number>,
   skeleton: Skeleton,
 ): BoneWeight[] {
-  const { trunk, arm, leg, armSide, legSide } = getRegionShares(point, distances, skeleton);
+  const { trunk, arm, leg, armSide, legSide } = getRegionWeights(point, distances, skeleton);
   const farSide = legSide === 'left' ? 'right' : 'left';
-  const footShare = getBlend('footByProximity', distances.leg[legSide] - distances.shoe[legSide]);
+  const footWeight = getBlend('footByProximity', distances.leg[legSide] - distances.shoe[legSide]);
   const farLegProximity = distances.leg[legSide] - distances.leg[farSide];
-  const farLegShare =
+  const farLegWeight =
     trunk > 0 ? smoothstep(-CROTCH_HALF_WIDTH, CROTCH_HALF_WIDTH, farLegProximity) : 0;
   return [
     ...scaleWeights(trunk, () => getTrunkWeights(point, distances, skeleton)),
     ...scaleWeights(arm, () => getArmWeights(point, skeleton[armSide])),
-    ...scaleWeights(leg * (1 - farLegShare), () =>
-      getLegWeights(point, skeleton[legSide], footShare),
+    ...scaleWeights(leg * (1 - farLegWeight), () =>
+      getLegWeights(point, skeleton[legSide], footWeight),
     ),
-    ...scaleWeights(leg * farLegShare, () => [[skeleton[farSide].thigh, 1]]),
+    ...scaleWeights(leg * farLegWeight, () => [[skeleton[farSide].thigh, 1]]),
   ].filter(([, weight]) => weight > 0);
 }
 
-function scaleWeights(share: number, getWeights: () => BoneWeight[]): BoneWeight[] {
-  return share > 0 ? getWeights().map(([bone, weight]) => [bone, weight * share]) : [];
+function scaleWeights(factor: number, getWeights: () => BoneWeight[]): BoneWeight[] {
+  return factor > 0 ? getWeights().map(([bone, weight]) => [bone, weight * factor]) : [];
 }
 
 function getTrunkWeights(

@@ -100,9 +100,9 @@ export function blendArms(
   fraction: number,
 ): ArmPose {
   const target = lerpVector(start.wrist, end.wrist, fraction);
-  const reachShare = Math.min(ARM_LENGTH / vec3.distance(shoulder.position, target), 1);
+  const reachFraction = Math.min(ARM_LENGTH / vec3.distance(shoulder.position, target), 1);
   return {
-    wrist: lerpVector(shoulder.position, target, reachShare),
+    wrist: lerpVector(shoulder.position, target, reachFraction),
     handRotation: slerpRotation(start.handRotation, end.handRotation, fraction),
     elbowDirection: lerpVector(start.elbowDirection, end.elbowDirection, fraction),
   };

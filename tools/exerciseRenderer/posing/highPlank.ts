@@ -23,7 +23,7 @@ const BENT_ARM_LENGTH = 275;
  * A positive `roll`, in degrees, turns the chest to the left, onto the right hand.
  */
 export function createHighPlank(depth: number, roll = 0): Pose {
-  const rollShare = Math.abs(roll) / 90;
+  const rollFraction = Math.abs(roll) / 90;
   const getLeg = (side: Side): LegPose =>
     rollFoot(placeFoot(side, { ...FEET, heelLift: lerp(68, 74, depth) }), roll);
   const getTrunk = (incline: number): TrunkPose => {
@@ -32,7 +32,7 @@ export function createHighPlank(depth: number, roll = 0): Pose {
       pelvisRotation,
       pelvisPosition: extendLegs(pelvisRotation, getLeg),
       flexion: { neck: -5, head: -6 },
-      shoulderProtraction: lerp(8, -12, depth) * (1 - rollShare),
+      shoulderProtraction: lerp(8, -12, depth) * (1 - rollFraction),
     };
   };
   const supportSide = roll > 0 ? 'right' : 'left';

@@ -39,7 +39,7 @@ interface ShadowMap {
   direction: Vector;
   columnAxis: Vector;
   rowAxis: Vector;
-  nearness: Float32Array;
+  reversedDepth: Float32Array;
 }
 
 const SHADOW_MAP_SIZE = 288;
@@ -62,8 +62,8 @@ export function createAreaLight(cone: LightCone, occluder: Mesh, bounds: Bounds)
       vec3.dot(offset, rowAxis) + SHADOW_MAP_CENTER,
       vec3.dot(offset, direction),
     ]);
-    const { nearness } = rasterizeTriangles(points, occluder.triangles, SHADOW_MAP_SIZE);
-    return { direction, columnAxis, rowAxis, nearness };
+    const { reversedDepth } = rasterizeTriangles(points, occluder.triangles, SHADOW_MAP_SIZE);
+    return { direction, columnAxis, rowAxis, reversedDepth };
   });
   return { center, shadowMaps };
 }
@@ -95,11 +95,11 @@ function sampleCone({ axis, halfAngle, sampleCount }: LightCone): Vector[] {
 function getVisibility(shadowMap: ShadowMap, offset: Vector): number {
   const column = vec3.dot(offset, shadowMap.columnAxis) + SHADOW_MAP_CENTER;
   const row = vec3.dot(offset, shadowMap.rowAxis) + SHADOW_MAP_CENTER;
-  const nearness = vec3.dot(offset, shadowMap.direction) + DEPTH_BIAS_MM;
+  const reversedDepth = vec3.dot(offset, shadowMap.direction) + DEPTH_BIAS_MM;
   const topRow = Math.floor(row);
   return lerp(
-    getRowVisibility(shadowMap, column, topRow, nearness),
-    getRowVisibility(shadowMap, column, topRow + 1, nearness),
+    getRowVisibility(shadowMap, column, topRow, reversedDepth),
+    getRowVisibility(shadowMap, column, topRow + 1, reversedDepth),
     row - topRow,
   );
 }
@@ -108,11 +108,11 @@ function getRowVisibility(
   shadowMap: ShadowMap,
   column: number,
   row: number,
-  nearness: number,
+  reversedDepth: number,
 ): number {
   const leftColumn = Math.floor(column);
   const texelIndex = row * SHADOW_MAP_SIZE + leftColumn;
-  const isLeftLit = nearness > (shadowMap.nearness[texelIndex] ?? -Infinity);
-  const isRightLit = nearness > (shadowMap.nearness[texelIndex + 1] ?? -Infinity);
+  const isLeftLit = reversedDepth > (shadowMap.reversedDepth[texelIndex] ?? -Infinity);
+  const isRightLit = reversedDepth > (shadowMap.reversedDepth[texelIndex + 1] ?? -Infinity);
   return lerp(isLeftLit ? 1 : 0, isRightLit ? 1 : 0, column - leftColumn);
 }

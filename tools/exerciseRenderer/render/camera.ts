@@ -17,9 +17,9 @@ export interface Camera extends Transform {
 }
 
 const CAMERA_DISTANCE_MM = 5500;
-/** The share of the image that the motion spans in its longer direction. */
-const FILL_SHARE = 0.92;
-/** Moves the subject up by this share of the image, which leaves room for its shadow. */
+/** The fraction of the image that the motion spans in its longer direction. */
+const FILL_FRACTION = 0.92;
+/** Moves the subject up by this fraction of the image, which leaves room for its shadow. */
 const SHADOW_ALLOWANCE = 0.012;
 
 /** Returns the camera with the given `view` that frames all of `points` most tightly. */
@@ -33,15 +33,19 @@ export function fitCamera(view: View, points: readonly Vector[]): Camera {
   const bounds = getBounds(points.map((point) => projectOntoImagePlane(transform, point)));
   const [width, height] = subtract(bounds.maximum, bounds.minimum);
   const [centerX, centerY] = getCenter(bounds);
-  const size = Math.max(width, height) / FILL_SHARE;
+  const size = Math.max(width, height) / FILL_FRACTION;
   const top = centerY + size / 2 - size * SHADOW_ALLOWANCE;
   return { ...transform, viewport: { left: centerX - size / 2, top, size } };
 }
 
 export function projectPoint(camera: Camera, point: Vector, rasterSize: number): ScreenPoint {
-  const [planeX, planeY, nearness] = projectOntoImagePlane(camera, point);
+  const [planeX, planeY, reversedDepth] = projectOntoImagePlane(camera, point);
   const { left, top, size } = camera.viewport;
-  return [((planeX - left) / size) * rasterSize, ((top - planeY) / size) * rasterSize, nearness];
+  return [
+    ((planeX - left) / size) * rasterSize,
+    ((top - planeY) / size) * rasterSize,
+    reversedDepth,
+  ];
 }
 
 /** Returns the floor point seen at image coordinates in 0..1, or undefined above the horizon. */
@@ -53,6 +57,6 @@ export function findFloorPoint(camera: Camera, imageX: number, imageY: number): 
 
 function projectOntoImagePlane(camera: Transform, point: Vector): Vector {
   const [localX, localY, localZ] = toLocalPoint(camera, point);
-  const nearness = -1 / localZ;
-  return [localX * nearness, localY * nearness, nearness];
+  const reversedDepth = -1 / localZ;
+  return [localX * reversedDepth, localY * reversedDepth, reversedDepth];
 }

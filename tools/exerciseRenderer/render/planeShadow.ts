@@ -14,7 +14,7 @@ export interface ShadowLayer {
   opacity: number;
 }
 
-/** Returns the share of light, in 0..1, that is blocked above `point`. */
+/** Returns the fraction of light, in 0..1, that is blocked above `point`. */
 export type PlaneShadow = (point: Vector) => number;
 
 /** These follow the figure from frame to frame. */

@@ -1,13 +1,13 @@
 import { getElement } from '../math/array';
 import type { Triangle } from '../sdf/mesh';
 
-/** Raster coordinates, with rows counted downwards. A larger nearness is closer to the viewer. */
-export type ScreenPoint = [column: number, row: number, nearness: number];
+/** Raster coordinates, with rows counted downwards. A larger `reversedDepth` is nearer. */
+export type ScreenPoint = [column: number, row: number, reversedDepth: number];
 
 /** The nearest triangle at each sample of a square grid, in row-major order. */
 export interface Raster {
   size: number;
-  nearness: Float32Array;
+  reversedDepth: Float32Array;
   triangleIndices: Int32Array;
 }
 
@@ -22,7 +22,7 @@ export function rasterizeTriangles(
 ): Raster {
   const raster = {
     size,
-    nearness: new Float32Array(size * size).fill(-Infinity),
+    reversedDepth: new Float32Array(size * size).fill(-Infinity),
     triangleIndices: new Int32Array(size * size).fill(NO_TRIANGLE),
   };
   triangles.forEach((triangle, triangleIndex) => {
@@ -66,10 +66,11 @@ function drawTriangle(
       const thirdWeight = 1 - firstWeight - secondWeight;
       if (Math.min(firstWeight, secondWeight, thirdWeight) < MINIMUM_WEIGHT) continue;
 
-      const nearness = firstWeight * first[2] + secondWeight * second[2] + thirdWeight * third[2];
+      const reversedDepth =
+        firstWeight * first[2] + secondWeight * second[2] + thirdWeight * third[2];
       const sampleIndex = row * raster.size + column;
-      if (nearness <= (raster.nearness[sampleIndex] ?? Infinity)) continue;
-      raster.nearness[sampleIndex] = nearness;
+      if (reversedDepth <= (raster.reversedDepth[sampleIndex] ?? Infinity)) continue;
+      raster.reversedDepth[sampleIndex] = reversedDepth;
       raster.triangleIndices[sampleIndex] = triangleIndex;
     }
   }

@@ -20,7 +20,7 @@ type MeshSampler = (column: number, row: number) => Color | undefined;
 
 /** Samples along each side of a pixel. */
 const SUPERSAMPLING = 3;
-/** The floor shadow fades in between these distances from the border, as shares of the image. */
+/** The floor shadow fades in between these border distances, as fractions of the image size. */
 const BORDER_FADE = { start: 0.01, end: 0.08 };
 /** A prop's rounded edge stops receiving the contact shadow this far from its contact plane. */
 const PROP_SHADOW_DEPTH_MM = 10;

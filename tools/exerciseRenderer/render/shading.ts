@@ -34,7 +34,7 @@ const INTENSITY = {
 const AMBIENT_TINT: Color = [0.94, 0.98, 1.07];
 const KEY_TINT: Color = [1.03, 1, 0.96];
 /** Sky light at the silhouette. Darkening it separates the figure from the light backdrop. */
-const SILHOUETTE_SKY_SHARE = 0.55;
+const SILHOUETTE_SKY_FRACTION = 0.55;
 /** Keeps the occlusion ratio stable on surfaces that face away from the sky. */
 const OCCLUSION_EPSILON = 0.002;
 const SPECULAR_EXPONENT = 24;
@@ -55,14 +55,14 @@ export function createShader(view: View, occluder: Mesh, sceneBounds: Bounds): S
   return (vertex) => {
     const { normal, material } = vertex;
     const { received, unshadowed } = getIrradiance(skyLight, vertex);
-    const openness = (received + OCCLUSION_EPSILON) / (unshadowed + OCCLUSION_EPSILON);
+    const skyVisibility = (received + OCCLUSION_EPSILON) / (unshadowed + OCCLUSION_EPSILON);
     const facing = getCosine(normal, toCamera);
     const sky =
-      (INTENSITY.sky + INTENSITY.zenith * normal[1]) * lerp(SILHOUETTE_SKY_SHARE, 1, facing);
+      (INTENSITY.sky + INTENSITY.zenith * normal[1]) * lerp(SILHOUETTE_SKY_FRACTION, 1, facing);
     const fill = INTENSITY.fill * getCosine(normal, toFill);
-    const ambient = INTENSITY.minimum + openness * (sky + fill);
+    const ambient = INTENSITY.minimum + skyVisibility * (sky + fill);
     const key = getIrradiance(keyLight, vertex).received;
-    const rim = openness * getCosine(normal, toRim) * (1 - facing) ** RIM_EXPONENT;
+    const rim = skyVisibility * getCosine(normal, toRim) * (1 - facing) ** RIM_EXPONENT;
     const specular = material.gloss * key * getCosine(normal, halfway) ** SPECULAR_EXPONENT;
     const sheen = INTENSITY.specular * specular + INTENSITY.rimSheen * rim;
 

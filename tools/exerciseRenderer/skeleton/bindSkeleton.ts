@@ -18,7 +18,7 @@ import {
 /** Degrees of extra abduction. Legs that touch while they are meshed stay joined afterwards. */
 const LEG_SPREAD = 6;
 /** Less than half, because straightening a bent mesh creases it more than bending it further. */
-const BEND_SHARE = 0.33;
+const BEND_FRACTION = 0.33;
 const BIND_SPINE: Spine = {
   pelvis: { position: STANDING_SPINE.pelvis, rotation: IDENTITY_ROTATION },
   lumbar: { position: STANDING_SPINE.lumbar, rotation: IDENTITY_ROTATION },
@@ -60,7 +60,7 @@ function getBindJoint(transforms: readonly Transform[]): Transform {
   const straightExtreme = findFarthestRotation(rotations, bentExtreme);
   return {
     position: getElement(transforms, 0).position,
-    rotation: slerpRotation(straightExtreme, bentExtreme, BEND_SHARE),
+    rotation: slerpRotation(straightExtreme, bentExtreme, BEND_FRACTION),
   };
 }
 
