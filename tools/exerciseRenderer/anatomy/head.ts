@@ -1,12 +1,12 @@
 /** The head, in the world coordinates of the standing figure. */
-import { createTissue, type Tissue } from './tissue';
+import { createSideLocator, createTissue, type Tissue } from './tissue';
 import { lerp, smoothstep } from '../math/scalar';
 import { createTrack } from '../math/track';
 import { combineRotations, IDENTITY_TRANSFORM, rotateX, rotateY } from '../math/transform';
 import type { Vector } from '../math/vector';
 import { createLoft, type LoftSection } from '../sdf/loft';
 import { createCapsule, createEllipsoid } from '../sdf/shapes';
-import { getSideSign, mirrorVector, SIDES, type Side } from '../skeleton/side';
+import { getSideSign, SIDES, type Side } from '../skeleton/side';
 
 const FACE_SECTIONS: LoftSection[] = [
   [1570, 18, 88, 50],
@@ -63,7 +63,7 @@ export function getHairThickness(point: Vector): number {
 }
 
 function createPairedFeatures(side: Side): Tissue[] {
-  const getHeadPoint = (...point: Vector): Vector => mirrorVector(side, point);
+  const getHeadPoint = createSideLocator(side);
   const brow = createCapsule(getHeadPoint(10, 1702, 86), getHeadPoint(42, 1704, 72), 7);
   const eyeSocket = createEllipsoid(getHeadPoint(33, 1685, 104), [18, 9, 16]);
   const earRotation = combineRotations(rotateY(getSideSign(side) * -22), rotateX(-12));

@@ -54,6 +54,11 @@ export function createBoneLocator(bone: Transform, side: Side): BoneLocator {
     toWorldPoint(bone, mirrorVector(side, [lateral, -distal, forward]));
 }
 
+/** Returns a function that converts world coordinates, written for the left side, to `side`. */
+export function createSideLocator(side: Side): (...point: Vector) => Vector {
+  return (...point) => mirrorVector(side, point);
+}
+
 export function getBoneDirection(bone: Transform, side: Side, direction: Vector): Vector {
   return rotateVector(bone.rotation, mirrorVector(side, direction));
 }

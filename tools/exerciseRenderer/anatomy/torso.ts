@@ -1,10 +1,10 @@
 /** The torso, in the world coordinates of the standing figure. */
-import { createBoneLocator, createTissue, type Tissue } from './tissue';
+import { createBoneLocator, createSideLocator, createTissue, type Tissue } from './tissue';
 import { combineRotations, IDENTITY_TRANSFORM, rotateX, rotateY, rotateZ } from '../math/transform';
 import { lerpVector, type Vector } from '../math/vector';
 import { createLoft, type LoftSection } from '../sdf/loft';
 import { createCapsule, createEllipsoid, createSpindle } from '../sdf/shapes';
-import { getSideSign, mirrorVector, SIDES, type Side } from '../skeleton/side';
+import { getSideSign, SIDES, type Side } from '../skeleton/side';
 import type { Limbs, Skeleton } from '../skeleton/skeleton';
 
 const TORSO_SECTIONS: LoftSection[] = [
@@ -49,7 +49,7 @@ export function createTorsoTissues(skeleton: Skeleton): Tissue[] {
 }
 
 function createBackMuscles(limbs: Limbs, side: Side): Tissue[] {
-  const getTorsoPoint = (...point: Vector): Vector => mirrorVector(side, point);
+  const getTorsoPoint = createSideLocator(side);
   const getClaviclePoint = createBoneLocator(limbs.clavicle, side);
   const getArmPoint = createBoneLocator(limbs.upperArm, side);
   const latInsertion = lerpVector(getTorsoPoint(170, 1440, -45), getArmPoint(-10, 40, -20), 0.3);
@@ -105,7 +105,7 @@ function createBackMuscles(limbs: Limbs, side: Side): Tissue[] {
 }
 
 function createAbdominalWall(side: Side): Tissue[] {
-  const getTorsoPoint = (...point: Vector): Vector => mirrorVector(side, point);
+  const getTorsoPoint = createSideLocator(side);
   const oblique = createSpindle(getTorsoPoint(108, 1220, 30), getTorsoPoint(108, 965, 28), {
     width: 55,
     depth: 29,
@@ -139,7 +139,7 @@ function createAbdominalWall(side: Side): Tissue[] {
 
 function createChestMuscles(limbs: Limbs, side: Side): Tissue[] {
   const sign = getSideSign(side);
-  const getTorsoPoint = (...point: Vector): Vector => mirrorVector(side, point);
+  const getTorsoPoint = createSideLocator(side);
   const getClaviclePoint = createBoneLocator(limbs.clavicle, side);
   const getArmPoint = createBoneLocator(limbs.upperArm, side);
   const pectoralRotation = combineRotations(rotateY(sign * 13), rotateX(-21), rotateZ(sign * 12));
@@ -171,7 +171,7 @@ function createChestMuscles(limbs: Limbs, side: Side): Tissue[] {
 }
 
 function createGlutes(limbs: Limbs, side: Side): Tissue[] {
-  const getTorsoPoint = (...point: Vector): Vector => mirrorVector(side, point);
+  const getTorsoPoint = createSideLocator(side);
   const getThighPoint = createBoneLocator(limbs.thigh, side);
   const insertion = lerpVector(getTorsoPoint(85, 820, -60), getThighPoint(0, 120, -52), 0.5);
   const maximus = createSpindle(getTorsoPoint(56, 1035, -42), insertion, {

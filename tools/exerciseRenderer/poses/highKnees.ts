@@ -3,6 +3,7 @@ import { createTrack } from '../math/track';
 import { rotateX } from '../math/transform';
 import { bendArm } from '../posing/arms';
 import { placeFoot } from '../posing/legs';
+import { mirrorPhase } from '../posing/tempo';
 
 // These tracks run from the middle of a foot's contact (0) to the top of its knee lift (0.5).
 const getFootHeight = createTrack([0.14, 0], [0.5, 410]);
@@ -16,22 +17,22 @@ export const highKnees: Demonstration = {
   handShape: 'fist',
   stillPhase: 0.5,
   getPose(phase) {
-    const leftTime = Math.min(phase, 1 - phase);
-    const times = { left: leftTime, right: 0.5 - leftTime };
+    const leftPhase = mirrorPhase(phase);
+    const trackPhases = { left: leftPhase, right: 0.5 - leftPhase };
     return {
-      pelvisPosition: [0, getPelvisHeight(leftTime), 60],
+      pelvisPosition: [0, getPelvisHeight(leftPhase), 60],
       pelvisRotation: rotateX(-3),
       flexion: { lumbar: 4, chest: 1 },
       getLeg: (side) =>
         placeFoot(side, {
           lateral: 100,
-          forward: getFootForward(times[side]),
-          height: getFootHeight(times[side]),
-          heelLift: getHeelLift(times[side]),
+          forward: getFootForward(trackPhases[side]),
+          height: getFootHeight(trackPhases[side]),
+          heelLift: getHeelLift(trackPhases[side]),
         }),
       getArm: (side, shoulder) =>
         bendArm(side, shoulder, {
-          flexion: getArmFlexion(times[side]),
+          flexion: getArmFlexion(trackPhases[side]),
           abduction: 14,
           externalRotation: -10,
           elbowFlexion: 92,

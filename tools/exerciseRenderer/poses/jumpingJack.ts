@@ -4,6 +4,7 @@ import { createTrack } from '../math/track';
 import { rotateX } from '../math/transform';
 import { bendArm } from '../posing/arms';
 import { placeFoot } from '../posing/legs';
+import { mirrorPhase } from '../posing/tempo';
 
 // These tracks cover the jump outwards. The jump back retraces it.
 const getPelvisHeight = createTrack([0, 918], [0.125, 962], [0.25, 1025], [0.375, 915], [0.5, 862]);
@@ -17,11 +18,11 @@ export const jumpingJack: Demonstration = {
   handShape: 'flat',
   stillPhase: 0.39,
   getPose(phase) {
-    const time = Math.min(phase, 1 - phase);
-    const spread = getFootSpread(time);
-    const raise = getArmRaise(time);
+    const trackPhase = mirrorPhase(phase);
+    const spread = getFootSpread(trackPhase);
+    const raise = getArmRaise(trackPhase);
     return {
-      pelvisPosition: [0, getPelvisHeight(time), 25],
+      pelvisPosition: [0, getPelvisHeight(trackPhase), 25],
       pelvisRotation: rotateX(3),
       flexion: { chest: -2 },
       shoulderElevation: 20 * raise ** 2,
@@ -29,8 +30,8 @@ export const jumpingJack: Demonstration = {
         placeFoot(side, {
           lateral: lerp(85, 370, spread),
           toeOut: lerp(5, 20, spread),
-          height: getFootHeight(time),
-          heelLift: getHeelLift(time),
+          height: getFootHeight(trackPhase),
+          heelLift: getHeelLift(trackPhase),
         }),
       getArm: (side, shoulder) =>
         bendArm(side, shoulder, {

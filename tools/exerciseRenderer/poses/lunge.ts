@@ -4,7 +4,7 @@ import { createTrack } from '../math/track';
 import { rotateX } from '../math/transform';
 import { bendArm } from '../posing/arms';
 import { placeFoot, STANDING_HEIGHT } from '../posing/legs';
-import { alternateSides } from '../posing/tempo';
+import { alternateSides, mirrorPhase } from '../posing/tempo';
 
 /** Long enough for both knees to reach 90 degrees with the front knee over its ankle. */
 const STRIDE = 960;
@@ -25,16 +25,16 @@ export const lunge: Demonstration = {
   stillPhase: 0.25,
   getPose(phase) {
     const { activeSide, repPhase } = alternateSides(phase);
-    const time = Math.min(repPhase, 1 - repPhase);
+    const trackPhase = mirrorPhase(repPhase);
     const frontFoot = {
-      forward: getFrontForward(time),
-      height: getFrontHeight(time),
-      heelLift: getFrontHeelLift(time),
+      forward: getFrontForward(trackPhase),
+      height: getFrontHeight(trackPhase),
+      heelLift: getFrontHeelLift(trackPhase),
     };
-    const rearFoot = { heelLift: getRearHeelLift(time) };
-    const swing = getArmSwing(time);
+    const rearFoot = { heelLift: getRearHeelLift(trackPhase) };
+    const swing = getArmSwing(trackPhase);
     return {
-      pelvisPosition: [0, getPelvisHeight(time), getPelvisForward(time)],
+      pelvisPosition: [0, getPelvisHeight(trackPhase), getPelvisForward(trackPhase)],
       pelvisRotation: rotateX(8 * swing),
       flexion: { lumbar: -4 * swing, head: -3 * swing },
       getLeg: (side) =>

@@ -8,7 +8,7 @@ import { getSideSign } from '../skeleton/side';
 
 const getDepth = createTrack([0, 0], [0.2, 1], [0.4, 0]);
 
-// These tracks run on the time from the top of the rotation, before or after it.
+// These tracks run on the phase difference from the top of the rotation, before or after it.
 const TOP_PHASE = 0.7;
 const getOpening = createTrack([0.04, 1], [0.28, 0]);
 const getHandRelease = createTrack([0.21, 1], [0.3, 0]);
@@ -21,13 +21,13 @@ export const pushUpWithRotation: Demonstration = {
   stillPhase: TOP_PHASE / 2,
   getPose(phase) {
     const { activeSide, repPhase } = alternateSides(phase);
-    const time = Math.abs(repPhase - TOP_PHASE);
-    const opening = getOpening(time);
+    const phaseFromTop = Math.abs(repPhase - TOP_PHASE);
+    const opening = getOpening(phaseFromTop);
     const plank = createHighPlank(getDepth(repPhase), getSideSign(activeSide) * 86 * opening);
     const raisedArm = {
       flexion: lerp(38, 10, opening),
       abduction: lerp(12, 106, opening),
-      elbowFlexion: getElbowFlexion(time),
+      elbowFlexion: getElbowFlexion(phaseFromTop),
       supination: lerp(-80, 20, opening),
       externalRotation: 55 * opening,
     };
@@ -38,7 +38,7 @@ export const pushUpWithRotation: Demonstration = {
           shoulder,
           plank.getArm(side, shoulder),
           bendArm(side, shoulder, raisedArm),
-          side === activeSide ? getHandRelease(time) : 0,
+          side === activeSide ? getHandRelease(phaseFromTop) : 0,
         ),
     };
   },

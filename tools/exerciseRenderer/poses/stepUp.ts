@@ -4,7 +4,7 @@ import { createTrack } from '../math/track';
 import { IDENTITY_ROTATION, rotateX } from '../math/transform';
 import { bendArm } from '../posing/arms';
 import { placeFoot, STANDING_HEIGHT } from '../posing/legs';
-import { alternateSides } from '../posing/tempo';
+import { alternateSides, mirrorPhase } from '../posing/tempo';
 
 const STEP_HEIGHT = 340;
 /** Puts the whole foot on the step. */
@@ -40,29 +40,29 @@ export const stepUp: Demonstration = {
   stillPhase: 0.11,
   getPose(phase) {
     const { activeSide, repPhase } = alternateSides(phase);
-    const time = Math.min(repPhase, 1 - repPhase);
+    const trackPhase = mirrorPhase(repPhase);
     const leadFoot = {
-      forward: getLeadForward(time),
-      height: getLeadHeight(time),
-      heelLift: getLeadHeelLift(time),
+      forward: getLeadForward(trackPhase),
+      height: getLeadHeight(trackPhase),
+      heelLift: getLeadHeelLift(trackPhase),
     };
     const trailFoot = {
-      forward: getTrailForward(time),
-      height: getTrailHeight(time),
-      heelLift: getTrailHeelLift(time),
+      forward: getTrailForward(trackPhase),
+      height: getTrailHeight(trackPhase),
+      heelLift: getTrailHeelLift(trackPhase),
     };
     return {
-      pelvisPosition: [0, getPelvisHeight(time), getPelvisForward(time)],
-      pelvisRotation: rotateX(getLean(time)),
-      flexion: { head: -getLean(time) / 2 },
+      pelvisPosition: [0, getPelvisHeight(trackPhase), getPelvisForward(trackPhase)],
+      pelvisRotation: rotateX(getLean(trackPhase)),
+      flexion: { head: -getLean(trackPhase) / 2 },
       getLeg: (side) =>
         placeFoot(side, { lateral: 110, ...(side === activeSide ? leadFoot : trailFoot) }),
       getArm: (side, shoulder) =>
         bendArm(side, shoulder, {
-          flexion: (side === activeSide ? -32 : 35) * getArmSwing(time),
+          flexion: (side === activeSide ? -32 : 35) * getArmSwing(trackPhase),
           abduction: 13,
           externalRotation: -8,
-          elbowFlexion: lerp(85, 105, getArmSwing(time)),
+          elbowFlexion: lerp(85, 105, getArmSwing(trackPhase)),
         }),
     };
   },

@@ -16,6 +16,11 @@ export function getHoldBreath(phase: number): number {
   return Math.round(getSmoothBreath(phase) * BREATH_STEP_COUNT) / BREATH_STEP_COUNT;
 }
 
+/** Rises from 0 to 0.5 and falls back, so that a movement returns by retracing its path. */
+export function mirrorPhase(phase: number): number {
+  return Math.min(phase, 1 - phase);
+}
+
 /** Splits a loop into a left and then a right repetition, each with a `repPhase` in 0..1. */
 export function alternateSides(phase: number): { activeSide: Side; repPhase: number } {
   return { activeSide: phase < 0.5 ? 'left' : 'right', repPhase: (phase * 2) % 1 };

@@ -25,4 +25,4 @@ export const FOREARM_LENGTH = 260;
 export const ARM_LENGTH = UPPER_ARM_LENGTH + FOREARM_LENGTH;
 
 /** Height of each joint's centre above the surface that it rests on. */
-export const CONTACT_HEIGHT = { ankle: 90, wrist: 26, elbow: 42, knee: 52 };
+export const CONTACT_HEIGHT = { ankle: 90, wrist: 26, elbow: 42 };
