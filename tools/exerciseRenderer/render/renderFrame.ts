@@ -6,8 +6,8 @@ import { CONTACT_LAYERS, createPlaneShadow, type PlaneShadow } from './planeShad
 import { getSignedArea, NO_TRIANGLE, rasterizeTriangles } from './rasterizer';
 import type { Scene } from './scene';
 import { createShader } from './shading';
-import { poseFigure } from '../figure/figure';
 import type { Color, SurfaceVertex } from '../figure/material';
+import { poseFigure } from '../figure/skinning';
 import { getElement } from '../math/array';
 import { smoothstep } from '../math/scalar';
 import { toLocalPoint } from '../math/transform';
