@@ -27,7 +27,7 @@ export interface Demonstration {
   prop?: Prop;
   /** 2 if the loop shows one repetition on each side. The default is 1. */
   repCount?: number;
-  /** The phase of the most recognisable pose, which becomes the still image. */
+  /** The phase of the most recognisable pose, which becomes the still and the thumbnail. */
   stillPhase: number;
   /** `phase` runs from 0 to 1 over the loop, and both ends have the same pose. */
   getPose: (phase: number) => Pose;

@@ -1,19 +1,22 @@
 import { getExercise } from '@/domain/exercise/catalog';
 import type { ExerciseId } from '@/domain/exercise/exercise';
 
-import { selectEvenly } from './math/array';
-import { GIF_FORMATS, STILL_SIZE } from './output/assetFormats';
+import { getElement, selectEvenly } from './math/array';
+import { GIF_FORMATS, THUMBNAIL_SIZE } from './output/assetFormats';
 import { demonstrations } from './poses';
 import type { Image } from './render/image';
 import { renderFrame } from './render/renderFrame';
 import { createScene, frameSinglePose } from './render/scene';
-import { createTimeline, solveSkeletonAtPhase, type TimelineFrame } from './timeline';
+import { createTimeline, findFrameIndex, type TimelineFrame } from './timeline';
 
 export interface RenderedExercise {
   /** One image for each `skeletonIndex` in `frames`. */
   images: Image[];
   frames: TimelineFrame[];
+  /** One of `images`, so that the figure keeps its size when the still replaces a GIF. */
   still: Image;
+  /** The still's pose, framed on its own so that it is legible in a list row. */
+  thumbnail: Image;
 }
 
 /** About one pixel of the large GIF. */
@@ -24,12 +27,14 @@ export function renderExercise(exerciseId: ExerciseId): RenderedExercise {
   const demonstration = demonstrations[exerciseId];
   const { skeletons, frames } = createTimeline(exerciseId);
   const scene = createScene(getExercise(exerciseId), demonstration, skeletons, CELL_SIZE_MM);
-  const stillSkeleton = solveSkeletonAtPhase(exerciseId, demonstration.stillPhase);
+  const images = skeletons.map((skeleton) => renderFrame(scene, skeleton, GIF_FORMATS.large.size));
+  const stillFrame = getElement(frames, findFrameIndex(frames, demonstration.stillPhase));
+  const stillSkeleton = getElement(skeletons, stillFrame.skeletonIndex);
   return {
-    images: skeletons.map((skeleton) => renderFrame(scene, skeleton, GIF_FORMATS.large.size)),
+    images,
     frames,
-    // Framed on its own, so that it stays legible as a thumbnail in a list row.
-    still: renderFrame(frameSinglePose(scene, stillSkeleton), stillSkeleton, STILL_SIZE),
+    still: getElement(images, stillFrame.skeletonIndex),
+    thumbnail: renderFrame(frameSinglePose(scene, stillSkeleton), stillSkeleton, THUMBNAIL_SIZE),
   };
 }
 

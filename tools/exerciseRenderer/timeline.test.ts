@@ -4,7 +4,12 @@ import { exerciseIds } from '@/domain/exercise/exercise';
 
 import { getElement } from './math/array';
 import { listBones } from './skeleton/skeleton';
-import { createTimeline, FRAME_INTERVAL_MS, solveSkeletonAtPhase } from './timeline';
+import {
+  createTimeline,
+  findFrameIndex,
+  FRAME_INTERVAL_MS,
+  solveSkeletonAtPhase,
+} from './timeline';
 
 test.each(exerciseIds)('%s ends its loop in the pose that starts it', (exerciseId) => {
   const startBones = listBones(solveSkeletonAtPhase(exerciseId, 0));
@@ -27,4 +32,12 @@ test('a pause becomes one frame with a longer delay', () => {
   const standingFrame = getElement(createTimeline('squat').frames, 0);
 
   expect(standingFrame.delayMs).toBeGreaterThan(FRAME_INTERVAL_MS.slow);
+});
+
+test('a frame covers a range of phases in proportion to its delay', () => {
+  const frames = [300, 50, 50].map((delayMs, skeletonIndex) => ({ skeletonIndex, delayMs }));
+
+  const frameIndices = [0, 0.7, 0.75, 0.9].map((phase) => findFrameIndex(frames, phase));
+
+  expect(frameIndices).toEqual([0, 0, 1, 2]);
 });

@@ -51,6 +51,17 @@ export function createTimeline(exerciseId: ExerciseId): Timeline {
   return timeline;
 }
 
+/** Returns the index of the frame that is on screen at `phase`, from 0 up to but excluding 1. */
+export function findFrameIndex(frames: readonly TimelineFrame[], phase: number): number {
+  const timeMs = phase * frames.reduce((sum, { delayMs }) => sum + delayMs, 0);
+  let endMs = 0;
+  for (const [frameIndex, { delayMs }] of frames.entries()) {
+    endMs += delayMs;
+    if (timeMs < endMs) return frameIndex;
+  }
+  throw new RangeError(`phase ${phase} is not less than 1`);
+}
+
 export function solveSkeletonAtPhase(exerciseId: ExerciseId, phase: number): Skeleton {
   try {
     return solveSkeleton(demonstrations[exerciseId].getPose(phase));

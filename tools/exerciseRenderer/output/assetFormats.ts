@@ -17,11 +17,15 @@ export const GIF_FORMATS: Record<GifVariant, GifFormat> = {
   large: { size: 480, paletteSize: 64, colorTolerance: 4 },
   small: { size: 240, paletteSize: 64, colorTolerance: 5 },
 };
-export const STILL_SIZE = 540;
+
+export const PNG_VARIANTS = ['still', 'thumbnail'] as const;
+export type PngVariant = (typeof PNG_VARIANTS)[number];
+
+export const THUMBNAIL_SIZE = 240;
 
 const ASSET_DIRECTORY = path.resolve(__dirname, '../../../assets/exercises');
 
-export function getAssetPath(exerciseId: ExerciseId, variant: GifVariant | 'still'): string {
-  const extension = variant === 'still' ? 'png' : 'gif';
+export function getAssetPath(exerciseId: ExerciseId, variant: GifVariant | PngVariant): string {
+  const extension = variant in GIF_FORMATS ? 'gif' : 'png';
   return path.join(ASSET_DIRECTORY, variant, `${exerciseId}.${extension}`);
 }

@@ -1,16 +1,33 @@
+import { vec3 } from 'gl-matrix';
 import { readFileSync, statSync } from 'node:fs';
 import { GifReader } from 'omggif';
 import sharp from 'sharp';
 
 import { exerciseIds } from '@/domain/exercise/exercise';
 
-import { getAssetPath, GIF_FORMATS, GIF_VARIANTS, STILL_SIZE } from './assetFormats';
+import {
+  getAssetPath,
+  GIF_FORMATS,
+  GIF_VARIANTS,
+  PNG_VARIANTS,
+  THUMBNAIL_SIZE,
+} from './assetFormats';
 import { createRange, getElement } from '../math/array';
-import { BACKDROP_COLOR, CHANNEL_COUNT, readColor, type Image } from '../render/image';
-import { createTimeline, getLoopDurationMs } from '../timeline';
+import { demonstrations } from '../poses';
+import {
+  BACKDROP_COLOR,
+  CHANNEL_COUNT,
+  createImage,
+  downsampleImage,
+  readColor,
+  type Image,
+} from '../render/image';
+import { createTimeline, findFrameIndex, getLoopDurationMs } from '../timeline';
 
 const SIZE_BUDGET_BYTES = 12_000_000;
 const MINIMUM_DELAY_MS = 50;
+/** An RGB distance above the error of a GIF's palette. */
+const DISTINCT_COLOR_DISTANCE = 40;
 
 /** Uses libvips, so that the files are not only read by the library that wrote them. */
 async function decodeFrames(assetPath: string): Promise<Image[]> {
@@ -23,6 +40,28 @@ async function decodeFrames(assetPath: string): Promise<Image[]> {
     size: info.width,
     pixels: data.subarray(frameIndex * frameByteCount, (frameIndex + 1) * frameByteCount),
   }));
+}
+
+async function decodePng(assetPath: string): Promise<Image> {
+  return getElement(await decodeFrames(assetPath), 0);
+}
+
+function listDifferingPixelIndices(first: Image, second: Image): number[] {
+  return createRange(first.size ** 2).filter(
+    (pixelIndex) =>
+      vec3.distance(readColor(first, pixelIndex), readColor(second, pixelIndex)) >
+      DISTINCT_COLOR_DISTANCE,
+  );
+}
+
+/** Returns the fraction of the image that the figure and its prop span in their longer direction. */
+function getSubjectExtent(image: Image): number {
+  const { size } = image;
+  const backdrop = createImage(size, () => BACKDROP_COLOR);
+  const pixelIndices = listDifferingPixelIndices(image, backdrop);
+  const columns = new Set(pixelIndices.map((pixelIndex) => pixelIndex % size));
+  const rows = new Set(pixelIndices.map((pixelIndex) => Math.floor(pixelIndex / size)));
+  return Math.max(columns.size, rows.size) / size;
 }
 
 function listEdgeColors(image: Image): string[] {
@@ -84,17 +123,31 @@ describe.each(exerciseIds)('%s', (exerciseId) => {
 
       expect([...new Set(frames.flatMap(listEdgeColors))]).toEqual([BACKDROP_COLOR.join()]);
     });
+
+    test('has the framing of the still that replaces it', async () => {
+      const { stillPhase } = demonstrations[exerciseId];
+      const frameIndex = findFrameIndex(createTimeline(exerciseId).frames, stillPhase);
+      const frame = getElement(await decodeFrames(assetPath), frameIndex);
+      const still = await decodePng(getAssetPath(exerciseId, 'still'));
+
+      const pixelIndices = listDifferingPixelIndices(frame, downsampleImage(still, frame.size));
+
+      expect(pixelIndices.length / frame.size ** 2).toBeLessThan(0.001);
+    });
   });
 
-  describe('still', () => {
-    const assetPath = getAssetPath(exerciseId, 'still');
+  describe.each([
+    { variant: 'still', expectedSize: GIF_FORMATS.large.size },
+    { variant: 'thumbnail', expectedSize: THUMBNAIL_SIZE },
+  ] as const)('$variant', ({ variant, expectedSize }) => {
+    const assetPath = getAssetPath(exerciseId, variant);
 
     test('is a square palette PNG', async () => {
       expect(await sharp(assetPath).metadata()).toMatchObject({
         format: 'png',
         isPalette: true,
-        width: STILL_SIZE,
-        height: STILL_SIZE,
+        width: expectedSize,
+        height: expectedSize,
       });
     });
 
@@ -104,11 +157,17 @@ describe.each(exerciseIds)('%s', (exerciseId) => {
       expect([...new Set(frames.flatMap(listEdgeColors))]).toEqual([BACKDROP_COLOR.join()]);
     });
   });
+
+  test('the thumbnail is framed tightly on its pose', async () => {
+    const thumbnail = await decodePng(getAssetPath(exerciseId, 'thumbnail'));
+
+    expect(getSubjectExtent(thumbnail)).toBeGreaterThan(0.9);
+  });
 });
 
 test('all assets together fit the size budget', () => {
   const byteCounts = exerciseIds.flatMap((exerciseId) =>
-    [...GIF_VARIANTS, 'still' as const].map(
+    [...GIF_VARIANTS, ...PNG_VARIANTS].map(
       (variant) => statSync(getAssetPath(exerciseId, variant)).size,
     ),
   );
