@@ -55,7 +55,13 @@ module.exports = defineConfig([
   {
     files: ['src/**/*.{ts,tsx}', 'index.ts'],
     ignores: testFiles,
-    rules: { ...hermesRules, ...layerRules, ...createPackageRules('app') },
+    rules: {
+      ...hermesRules,
+      ...layerRules,
+      ...createPackageRules('app'),
+      // React Compiler silently skips a component that has syntax which it does not support.
+      'react-hooks/todo': 'error',
+    },
   },
   { files: ['src/device/**'], rules: createPackageRules('device') },
   { files: ['src/domain/**'], ignores: testFiles, rules: createPackageRules('domain') },

@@ -3,7 +3,7 @@ const moduleNameMapper = {
   '^@(dev|test)/(.*)$': '<rootDir>/$1/$2',
 };
 
-/** Prefixes of the packages that are published as ES modules, JSX, Flow or font files. */
+/** Prefixes of the packages that are published as ES modules, JSX or Flow. */
 const untranspiledPackages = [
   '@?react-native',
   '@?expo',
@@ -12,7 +12,6 @@ const untranspiledPackages = [
   'gifted-charts-core',
   'lucide-react-native',
   'n2words',
-  'pretendard',
   'sonner-native',
 ];
 
@@ -26,13 +25,18 @@ const sharedConfig = {
 };
 
 function createPhoneProject(platform) {
+  // The preset's own Babel caller omits React Compiler, which the app's bundles use.
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
   return {
     ...sharedConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/src/device/**/*.test.ts'],
     resolver: 'react-native-worklets/jest/resolver',
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: {
+      '^(?!.*node_modules).*\\.tsx?$': ['babel-jest', { caller }],
+      '\\.mjs$': 'babel-jest',
+    },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhoneTests.ts'],
     fakeTimers: { enableGlobally: true },

@@ -2,13 +2,13 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { i18n as I18n } from 'i18next';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
-import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { PlayerControllerProvider } from '@/activeWorkout/PlayerControllerProvider';
 import { ErrorScreen } from '@/features/launch/ErrorScreen';
 import { createI18n } from '@/i18n/createI18n';
+import { TranslationProvider } from '@/i18n/TranslationProvider';
 import { AppNavigation } from '@/navigation/AppNavigation';
 import { DatabaseContext } from '@/queries/DatabaseContext';
 import { SettingsProvider, useSettings } from '@/queries/settings';
@@ -72,7 +72,7 @@ export function App({ services }: { services: Services }): ReactElement {
   const [i18n] = useState(() => createI18n(services.locale.getLanguage()));
   return (
     <ServicesContext value={services}>
-      <I18nextProvider i18n={i18n}>
+      <TranslationProvider i18n={i18n}>
         <GestureHandlerRootView>
           <KeyboardProvider>
             <ErrorBoundary
@@ -83,7 +83,7 @@ export function App({ services }: { services: Services }): ReactElement {
             </ErrorBoundary>
           </KeyboardProvider>
         </GestureHandlerRootView>
-      </I18nextProvider>
+      </TranslationProvider>
     </ServicesContext>
   );
 }

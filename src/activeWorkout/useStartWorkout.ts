@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
 
 import type { TemplateDefinition } from '@/domain/template/template';
 
@@ -16,12 +15,9 @@ interface StartWorkoutRequest {
 export function useStartWorkout(): (request: StartWorkoutRequest) => void {
   const controller = usePlayerController();
   const navigation = useNavigation();
-  return useCallback(
-    ({ definition, templateId, planEntryId }) => {
-      controller.startWorkout({ definition, templateId, planEntryId: planEntryId ?? null });
-      // Rendering the player within the press event would delay the start cue.
-      requestAnimationFrame(() => navigation.navigate('Player'));
-    },
-    [controller, navigation],
-  );
+  return ({ definition, templateId, planEntryId }) => {
+    controller.startWorkout({ definition, templateId, planEntryId: planEntryId ?? null });
+    // Rendering the player within the press event would delay the start cue.
+    requestAnimationFrame(() => navigation.navigate('Player'));
+  };
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { distanceUnits } from '@/domain/units/distance';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useSettings, useUpdateSettings } from '@/queries/settings';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 

@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getEffortLevel } from '@/domain/session/effortLevel';
 import { perceivedEffortRange } from '@/domain/session/session';
 import { joinDetails } from '@/i18n/joinDetails';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Card } from '@/ui/Card';
 import { Row } from '@/ui/Flex';
 import { Text } from '@/ui/Text';

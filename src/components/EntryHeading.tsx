@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Template } from '@/domain/template/template';
 import { joinDetails } from '@/i18n/joinDetails';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Column, Row } from '@/ui/Flex';
 import { Text } from '@/ui/Text';
 import { useIsNarrowLayout } from '@/ui/useIsNarrowLayout';

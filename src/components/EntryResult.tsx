@@ -1,11 +1,11 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { SessionHeader } from '@/domain/session/session';
 import type { Template } from '@/domain/template/template';
 import { formatDuration } from '@/domain/units/duration';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/Flex';
 import { Touchable } from '@/ui/Touchable';

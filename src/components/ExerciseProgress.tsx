@@ -1,7 +1,6 @@
 import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ExerciseId } from '@/domain/exercise/exercise';
 import {
@@ -10,6 +9,7 @@ import {
   type SetMeasure,
 } from '@/domain/session/exerciseProgress';
 import { joinDetails } from '@/i18n/joinDetails';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useDateFormatters } from '@/i18n/useDateFormatters';
 import { useExerciseHistory } from '@/queries/progress';
 import { useSettings } from '@/queries/settings';
@@ -65,7 +65,8 @@ function TrendChart({ sessionMaxima }: { sessionMaxima: DatedSetValues[] }): Rea
   );
   const measure = measures.find((key) => key === selectedMeasure) ?? measures[0] ?? 'repCount';
 
-  const columns = sessionMaxima.flatMap(({ localDate, [measure]: value }) => {
+  const columns = sessionMaxima.flatMap(({ localDate, ...maxima }) => {
+    const value = maxima[measure];
     if (value === null) return [];
     return {
       value,

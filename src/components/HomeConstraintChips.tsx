@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { HomeConstraints } from '@/domain/exercise/filterExercises';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { ToggleChip } from '@/ui/ToggleChip';
 
 interface HomeConstraintChipsProps<Filter> {

@@ -1,9 +1,9 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { addMonthsToDate, type LocalDate } from '@/domain/plan/localDate';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Row } from '@/ui/Flex';
 import { IconButton } from '@/ui/IconButton';
 

@@ -1,7 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { IconTile } from '@/ui/IconTile';

@@ -1,12 +1,11 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getExercise } from '@/domain/exercise/catalog';
 import { findPersonalRecords, type PersonalRecord } from '@/domain/session/personalRecords';
 import type { Session } from '@/domain/session/session';
 import { joinDetails } from '@/i18n/joinDetails';
-import { useLanguage } from '@/i18n/useLanguage';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { usePreviousMaxima } from '@/queries/progress';
 import { Card } from '@/ui/Card';
 import { Column, Row } from '@/ui/Flex';
@@ -17,8 +16,7 @@ import { MeasureFigure } from './MeasureFigure';
 import { useMeasureFormatters } from './useMeasureFormatters';
 
 function PersonalRecordRow({ record }: { record: PersonalRecord }): ReactElement {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
   const { formatMeasure } = useMeasureFormatters();
   const { measure, exerciseId, value, previousValue } = record;
   return (

@@ -1,10 +1,10 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PersonalSpeedsSheet } from '@/components/PersonalSpeedsSheet';
 import { useUnitFormatters } from '@/components/useUnitFormatters';
 import { getPersonalSpeeds } from '@/domain/library/personalSpeeds';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useSettings } from '@/queries/settings';
 import { Icon } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';

@@ -1,13 +1,13 @@
 import { useFormik, type FormikErrors } from 'formik';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getPersonalSpeeds, type PersonalSpeeds } from '@/domain/library/personalSpeeds';
 import type { DistanceUnit } from '@/domain/units/distance';
 import { speedUnitSymbols } from '@/domain/units/speed';
 import { formatSpeedInput, parseSpeedInput, type SpeedInput } from '@/domain/units/speedInput';
 import { formatSpeedRangeError } from '@/i18n/formatSpeedRangeError';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useSavePersonalSpeeds } from '@/queries/programs';
 import { useSettings } from '@/queries/settings';
 import { Button } from '@/ui/Button';

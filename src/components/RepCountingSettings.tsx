@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { repTempos } from '@/domain/settings/settings';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useSettings, useUpdateSettings } from '@/queries/settings';
 import { Divider } from '@/ui/Card';
 import { ControlRow } from '@/ui/ControlRow';

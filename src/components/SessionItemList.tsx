@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Session } from '@/domain/session/session';
 import { groupSegmentsByItem, type ItemSegments } from '@/domain/session/sessionResults';
 import { groupActualSets, groupPlannedSets } from '@/domain/session/setGroups';
 import { formatDuration } from '@/domain/units/duration';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Card } from '@/ui/Card';
 
 import { SessionItemRow } from './SessionItemRow';

@@ -6,13 +6,12 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Wind from 'lucide-react-native/icons/wind';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getExercise } from '@/domain/exercise/catalog';
 import { getItemStatus, type ItemSegments } from '@/domain/session/sessionResults';
 import type { SegmentKind } from '@/domain/template/segment';
-import { useLanguage } from '@/i18n/useLanguage';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Column, Row } from '@/ui/Flex';
 import { Icon } from '@/ui/Icon';
 import { IconTile } from '@/ui/IconTile';
@@ -39,8 +38,7 @@ interface SessionItemRowProps {
 
 /** The picture, name and status of one template item in a session. */
 export function SessionItemRow({ segments, subtitle }: SessionItemRowProps): ReactElement {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
   const [{ exerciseId, kind, intensity }] = segments;
   const status = getItemStatus(segments);
   const statusText = t(`workout.statuses.${status}`);

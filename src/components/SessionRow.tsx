@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { addMonthsToDate, type LocalDate } from '@/domain/plan/localDate';
 import type { SessionHeader } from '@/domain/session/session';
 import { formatDuration } from '@/domain/units/duration';
 import { joinDetails } from '@/i18n/joinDetails';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useDateFormatters } from '@/i18n/useDateFormatters';
 import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import type { Session } from '@/domain/session/session';
@@ -9,6 +8,7 @@ import { formatDuration, formatMinutesAndSeconds } from '@/domain/units/duration
 import { sumBy } from '@/domain/units/numbers';
 import { getPaceSec } from '@/domain/units/pace';
 import { formatSpeedValue, speedUnitSymbols } from '@/domain/units/speed';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useSettings } from '@/queries/settings';
 import { Card } from '@/ui/Card';
 import { Row } from '@/ui/Flex';

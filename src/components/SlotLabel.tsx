@@ -2,9 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Slot } from '@/domain/plan/planEntry';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { IconHeading } from '@/ui/IconHeading';
 import type { ColorName } from '@/ui/tokens';
 

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Template } from '@/domain/template/template';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useTemplates } from '@/queries/templates';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListRow } from '@/ui/ListRow';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { templateTypes, type TemplateType } from '@/domain/template/template';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Chip, ChipRow } from '@/ui/Chip';
 
 interface TemplateTypeFilterProps {

@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getProfileBars, type ProfileSegment } from '@/domain/template/profileBars';
@@ -16,14 +16,14 @@ interface WorkoutProfileProps {
 }
 
 /** Bar width is time; height and colour are intensity. For running, height is speed. */
-export const WorkoutProfile = memo(function WorkoutProfile({
+export function WorkoutProfile({
   segments,
   height,
   maxBarCount = 60,
   isSegmentDimmed,
 }: WorkoutProfileProps): ReactElement {
   const colors = useColors();
-  const bars = useMemo(() => getProfileBars(segments, maxBarCount), [segments, maxBarCount]);
+  const bars = getProfileBars(segments, maxBarCount);
   const gap = bars.length > maxBarCount / 2 ? 1 : 2;
   return (
     <View aria-hidden style={[styles.profile, { height, gap }]}>
@@ -43,7 +43,7 @@ export const WorkoutProfile = memo(function WorkoutProfile({
       ))}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   profile: { flexDirection: 'row', alignItems: 'flex-end' },

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import type { RecordMeasure } from '@/domain/session/personalRecords';
 import { formatSessionDistance } from '@/domain/session/sessionDistance';
 import { formatDuration } from '@/domain/units/duration';
 import { formatWeightValue } from '@/domain/units/weight';
 import { appendUnit } from '@/i18n/appendUnit';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useSettings } from '@/queries/settings';
 
 interface MeasureParts {

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import type { LocalDate } from '@/domain/plan/localDate';
 import type { PlanEntry } from '@/domain/plan/planEntry';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useDateFormatters } from '@/i18n/useDateFormatters';
 import { useMovePlanEntry } from '@/queries/plan';
 import { showToast } from '@/ui/toast';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { getProgramPosition, workoutsPerWeek, type Program } from '@/domain/program/program';
+import { useTranslation } from '@/i18n/TranslationProvider';
 
 /** "Week 3 · run 2 of 3". */
 export function useProgramPositionText(program: Program, workoutIndex: number): string {

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import type { SetGroup } from '@/domain/session/setGroups';
 import { formatDuration } from '@/domain/units/duration';
 import { joinDetails } from '@/i18n/joinDetails';
+import { useTranslation } from '@/i18n/TranslationProvider';
 
 import { useUnitFormatters } from './useUnitFormatters';
 

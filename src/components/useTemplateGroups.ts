@@ -3,8 +3,8 @@ import type { Enrollment } from '@/domain/program/enrollment';
 import { programsById } from '@/domain/program/programsById';
 import type { Template } from '@/domain/template/template';
 import { joinDetails } from '@/i18n/joinDetails';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useDateFormatters } from '@/i18n/useDateFormatters';
-import { useLanguage } from '@/i18n/useLanguage';
 import { useEnrollments } from '@/queries/programs';
 
 export interface ProgramGroup {
@@ -21,7 +21,7 @@ interface TemplateGroups {
 
 /** Separates the user's own templates from those that each program enrollment created. */
 export function useTemplateGroups(templates: readonly Template[]): TemplateGroups {
-  const language = useLanguage();
+  const { language } = useTranslation();
   const { formatDate } = useDateFormatters();
   const { data: enrollments = [] } = useEnrollments();
   const templatesByEnrollmentId = groupBy(templates, (template) => template.enrollmentId);

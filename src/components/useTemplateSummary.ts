@@ -1,11 +1,9 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-
 import { compileTimeline } from '@/domain/template/compileTimeline';
 import { getTimelineTotals, type Segment, type TimelineTotals } from '@/domain/template/segment';
 import type { TemplateDefinition } from '@/domain/template/template';
 import { formatDuration, roundToMinutes } from '@/domain/units/duration';
 import { joinDetails } from '@/i18n/joinDetails';
+import { useTranslation } from '@/i18n/TranslationProvider';
 
 import { useUnitFormatters } from './useUnitFormatters';
 
@@ -24,7 +22,7 @@ interface TemplateSummary {
 export function useTemplateSummary(definition: TemplateDefinition): TemplateSummary {
   const { t } = useTranslation();
   const { formatDistance } = useUnitFormatters();
-  const segments = useMemo(() => compileTimeline(definition), [definition]);
+  const segments = compileTimeline(definition);
   const totals = getTimelineTotals(segments);
 
   function getDetailText(): string {

@@ -133,12 +133,15 @@ describe('quick start', () => {
   });
 });
 
-test('the only scan of a large table is that of the latest sessions in index order', async () => {
+test('the only scans of a large table are those of the latest sessions in index order', async () => {
   const { database } = await createTestDatabase(createSampleData(today));
 
   const details = await listQueryPlanDetails(database, (executor) =>
     getCoachOverview(executor, today),
   );
 
-  expect(filterLargeTableScans(details)).toEqual(['SCAN sessions USING INDEX sessions_by_date']);
+  expect(filterLargeTableScans(details)).toEqual([
+    'SCAN sessions USING INDEX sessions_by_date',
+    'SCAN sessions USING INDEX sessions_by_date',
+  ]);
 });

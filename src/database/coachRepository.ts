@@ -1,10 +1,14 @@
 import { getEntryStatus, getMissedReminderStart } from '@/domain/plan/entryStatus';
 import type { LocalDate } from '@/domain/plan/localDate';
 import type { PlannedWorkout } from '@/domain/plan/planEntry';
+import type { ProgramProgress } from '@/domain/program/programProgress';
+import type { SessionHeader } from '@/domain/session/session';
 import type { Template } from '@/domain/template/template';
 
 import type { SqlExecutor } from './database';
+import { findLatestSession } from './historyRepository';
 import { findNextPlannedWorkout, listPlannedWorkouts } from './planQueries';
+import { listProgramProgress } from './programRepository';
 import { selectTemplates } from './selectTemplates';
 
 const maxQuickStartCount = 10;
@@ -36,7 +40,9 @@ export interface CoachOverview {
   missedWorkouts: PlannedWorkout[];
   /** The first open workout after today. */
   nextWorkout: PlannedWorkout | null;
+  programProgress: ProgramProgress[];
   quickStartTemplates: Template[];
+  latestSession: SessionHeader | null;
 }
 
 export async function getCoachOverview(
@@ -50,6 +56,8 @@ export async function getCoachOverview(
       (workout) => getEntryStatus(workout, today) === 'missed' && !workout.template.isDeleted,
     ),
     nextWorkout: await findNextPlannedWorkout(executor, today),
+    programProgress: await listProgramProgress(executor, today),
     quickStartTemplates: await listQuickStartTemplates(executor),
+    latestSession: await findLatestSession(executor),
   };
 }

@@ -1,7 +1,6 @@
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ko } from 'date-fns/locale/ko';
-import { useTranslation } from 'react-i18next';
 
 import {
   countDaysBetween,
@@ -11,7 +10,7 @@ import {
 } from '@/domain/plan/localDate';
 
 import type { dates } from './en/dates';
-import { useLanguage } from './useLanguage';
+import { useTranslation } from './TranslationProvider';
 
 interface DateFormatters {
   /** `date` is a calendar date or epoch milliseconds. */
@@ -24,8 +23,8 @@ interface DateFormatters {
 const localesByLanguage = { en: enUS, ko };
 
 export function useDateFormatters(): DateFormatters {
-  const { t } = useTranslation();
-  const locale = localesByLanguage[useLanguage()];
+  const { t, language } = useTranslation();
+  const locale = localesByLanguage[language];
   return {
     formatDate: (date, pattern) =>
       format(

@@ -4,7 +4,7 @@ import {
   type InitialState,
   type Theme,
 } from '@react-navigation/native';
-import { use, useMemo, useState, type ReactElement } from 'react';
+import { use, useState, type ReactElement } from 'react';
 
 import { usePlayerController } from '@/activeWorkout/PlayerControllerProvider';
 import { SheetHost } from '@/ui/SheetHost';
@@ -34,7 +34,7 @@ function createNavigationTheme(scheme: ColorScheme): Theme {
 
 export function AppNavigation(): ReactElement {
   const scheme = use(ColorSchemeContext);
-  const theme = useMemo(() => createNavigationTheme(scheme), [scheme]);
+  const theme = createNavigationTheme(scheme);
   const [hasRecoveredWorkout] = useState(usePlayerController().hasActiveWorkout);
   return (
     <NavigationContainer

@@ -1,12 +1,12 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ExerciseCatalog } from '@/features/exercises/ExerciseCatalog';
 import { PaceCalculator } from '@/features/pace/PaceCalculator';
 import { CreateTemplateButton } from '@/features/templates/CreateTemplateButton';
 import { TemplateList } from '@/features/templates/TemplateList';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import type { TabParamList, WorkoutSection } from '@/routes';
 import { Screen } from '@/ui/Screen';
 import { SegmentedControl } from '@/ui/SegmentedControl';
@@ -22,6 +22,8 @@ export function WorkoutTab({
 }: BottomTabScreenProps<TabParamList, 'Workout'>): ReactElement {
   const { t } = useTranslation();
   const section = route.params?.section ?? 'templates';
+  // The tab and its selected segment are shown before the section's content has rendered.
+  const shownSection = useDeferredValue<WorkoutSection | null>(section, null);
   return (
     <Screen>
       <TitleHeader
@@ -36,9 +38,9 @@ export function WorkoutTab({
         onChange={(option) => navigation.setParams({ section: option })}
         style={styles.sectionControl}
       />
-      {section === 'templates' && <TemplateList />}
-      {section === 'exercises' && <ExerciseCatalog />}
-      {section === 'pace' && <PaceCalculator />}
+      {shownSection === 'templates' && <TemplateList />}
+      {shownSection === 'exercises' && <ExerciseCatalog />}
+      {shownSection === 'pace' && <PaceCalculator />}
     </Screen>
   );
 }

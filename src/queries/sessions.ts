@@ -1,6 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { findLatestSession } from '@/database/historyRepository';
 import {
   correctSession,
   deleteSession,
@@ -9,7 +8,7 @@ import {
   type SessionCorrection,
   type SessionToSave,
 } from '@/database/sessionRepository';
-import type { Session, SessionHeader } from '@/domain/session/session';
+import type { Session } from '@/domain/session/session';
 
 import { useDatabaseMutation, type DatabaseMutation } from './useDatabaseMutation';
 import { useDatabaseQuery } from './useDatabaseQuery';
@@ -17,10 +16,6 @@ import { useDatabaseQuery } from './useDatabaseQuery';
 /** The result is null if the session was deleted. */
 export function useSession(sessionId: string): UseQueryResult<Session | null> {
   return useDatabaseQuery(['session', sessionId], (executor) => findSession(executor, sessionId));
-}
-
-export function useLatestSession(): UseQueryResult<SessionHeader | null> {
-  return useDatabaseQuery(['latestSession'], findLatestSession);
 }
 
 export function useSaveSession(): DatabaseMutation<SessionToSave> {

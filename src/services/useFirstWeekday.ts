@@ -1,10 +1,8 @@
-import { useMemo } from 'react';
-
 import type { Weekday } from '@/domain/plan/localDate';
 
 import { useServices } from './ServicesContext';
 
 export function useFirstWeekday(): Weekday {
   const { locale } = useServices();
-  return useMemo(() => locale.getFirstWeekday(), [locale]);
+  return locale.getFirstWeekday();
 }

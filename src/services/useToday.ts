@@ -1,4 +1,4 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 
 import {
   addDaysToDate,
@@ -35,9 +35,8 @@ function subscribeToDateChange({ clock, appState }: Services, listener: () => vo
 /** The current local date, updated at midnight and on return to the foreground. */
 export function useToday(): LocalDate {
   const services = useServices();
-  const subscribe = useCallback(
-    (listener: () => void) => subscribeToDateChange(services, listener),
-    [services],
+  return useSyncExternalStore(
+    (listener) => subscribeToDateChange(services, listener),
+    () => getLocalDate(services.clock.getNowMs()),
   );
-  return useSyncExternalStore(subscribe, () => getLocalDate(services.clock.getNowMs()));
 }

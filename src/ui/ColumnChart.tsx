@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BarChart, type barDataItem as BarDataItem } from 'react-native-gifted-charts';
 
@@ -62,7 +62,10 @@ function ChartText({
   );
 }
 
-function Bars({ columns, highlightedIndex }: ColumnChartProps): ReactElement {
+function Bars({
+  columns,
+  highlightedIndex,
+}: Pick<ColumnChartProps, 'columns' | 'highlightedIndex'>): ReactElement {
   const colors = useColors();
   const { columnCount, columnWidth } = useChartLayout();
   const maxValue = Math.max(1, ...columns.map((column) => column.value));
@@ -98,39 +101,60 @@ function Bars({ columns, highlightedIndex }: ColumnChartProps): ReactElement {
   );
 }
 
+interface ColumnOverlayProps extends Pick<ColumnChartProps, 'onSelect'> {
+  column: ChartColumn;
+  index: number;
+  isHighlighted: boolean;
+}
+
 /**
  * The library's bars have no accessible name, and an empty bar is too small to tap. A transparent
  * full-height column over each bar therefore takes the touches and the screen reader's focus.
  */
+function ColumnOverlay({
+  column,
+  index,
+  isHighlighted,
+  onSelect,
+}: ColumnOverlayProps): ReactElement {
+  const style = [styles.column, { width: useChartLayout().columnWidth }];
+  const axisText = <ChartText text={column.axisText} isHighlighted={isHighlighted} />;
+  return onSelect ? (
+    <Touchable
+      role="radio"
+      label={column.label}
+      aria-checked={isHighlighted}
+      onPress={() => onSelect(index)}
+      style={style}
+    >
+      {axisText}
+    </Touchable>
+  ) : (
+    <View accessible role="img" aria-label={column.label} style={style}>
+      {axisText}
+    </View>
+  );
+}
+
 export function ColumnChart(props: ColumnChartProps): ReactElement {
   const { label, columns, highlightedIndex, onSelect } = props;
-  const columnStyle = [styles.column, { width: useChartLayout().columnWidth }];
+  // The library renders every bar again for a new highlight, which must not delay the selection.
+  const highlightedBarIndex = useDeferredValue(highlightedIndex);
   return (
     <View style={styles.chart}>
       <View aria-hidden style={styles.bars}>
-        <Bars {...props} />
+        <Bars columns={columns} highlightedIndex={highlightedBarIndex} />
       </View>
       <View role={onSelect ? 'radiogroup' : 'group'} aria-label={label} style={styles.columns}>
-        {columns.map((column, index) => {
-          const isHighlighted = index === highlightedIndex;
-          const axisText = <ChartText text={column.axisText} isHighlighted={isHighlighted} />;
-          return onSelect ? (
-            <Touchable
-              key={index}
-              role="radio"
-              label={column.label}
-              aria-checked={isHighlighted}
-              onPress={() => onSelect(index)}
-              style={columnStyle}
-            >
-              {axisText}
-            </Touchable>
-          ) : (
-            <View key={index} accessible role="img" aria-label={column.label} style={columnStyle}>
-              {axisText}
-            </View>
-          );
-        })}
+        {columns.map((column, index) => (
+          <ColumnOverlay
+            key={index}
+            column={column}
+            index={index}
+            isHighlighted={index === highlightedIndex}
+            onSelect={onSelect}
+          />
+        ))}
       </View>
     </View>
   );

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n/TranslationProvider';
 
 import { Button } from './Button';
 import { Card } from './Card';

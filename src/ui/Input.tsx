@@ -1,6 +1,7 @@
 import { use, useRef, useState, type ReactElement, type RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { useTranslation } from '@/i18n/TranslationProvider';
 
 import { ColorSchemeContext, useColors } from './theme';
 import { maxFontScale } from './tokens';

@@ -28,9 +28,10 @@ export function ListRow({
   titleColor,
   leading,
   onPress,
-  trailing = onPress && <Icon icon={ChevronRight} color="textMuted" />,
+  trailing,
   label = title,
 }: ListRowProps): ReactElement {
+  const chevron = onPress && <Icon icon={ChevronRight} color="textMuted" />;
   const content = (
     <Row gap="md" style={[styles.row, subtitle !== undefined && styles.rowWithSubtitle]}>
       {leading}
@@ -44,7 +45,7 @@ export function ListRow({
           </Text>
         )}
       </Column>
-      {trailing}
+      {trailing === undefined ? chevron : trailing}
     </Row>
   );
   if (onPress === undefined) return content;

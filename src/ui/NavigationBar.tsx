@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
+import { useTranslation } from '@/i18n/TranslationProvider';
 
 import { Row } from './Flex';
 import { IconButton } from './IconButton';

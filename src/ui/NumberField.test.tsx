@@ -1,16 +1,16 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
 import { Platform, TextInput } from 'react-native';
 
 import { createI18n } from '@/i18n/createI18n';
+import { TranslationProvider } from '@/i18n/TranslationProvider';
 
 import { NumberField } from './NumberField';
 
 function renderSpeedInput() {
   render(
-    <I18nextProvider i18n={createI18n('en')}>
+    <TranslationProvider i18n={createI18n('en')}>
       <NumberField title="Speed" value="10.5" onChange={jest.fn()} />
-    </I18nextProvider>,
+    </TranslationProvider>,
   );
   return screen.getByLabelText('Speed');
 }

@@ -1,8 +1,8 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { DurationText } from '@/domain/units/duration';
+import { useTranslation } from '@/i18n/TranslationProvider';
 
 import { FieldFrame, useFieldFocus } from './FieldFrame';
 import {

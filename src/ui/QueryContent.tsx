@@ -1,7 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { useTranslation } from '@/i18n/TranslationProvider';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';

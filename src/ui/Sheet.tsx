@@ -1,5 +1,4 @@
 import { use, useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   BackHandler,
   Keyboard,
@@ -21,6 +20,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+
+import { useTranslation } from '@/i18n/TranslationProvider';
 
 import { SheetPortal } from './SheetHost';
 import { Text } from './Text';

@@ -14,7 +14,7 @@ import {
 
 import { Column } from './Flex';
 
-type SheetsById = Record<string, ReactNode>;
+type SheetsById = ReadonlyMap<string, ReactNode>;
 
 const SetSheetsContext = createContext<Dispatch<SetStateAction<SheetsById>> | null>(null);
 
@@ -23,15 +23,14 @@ const SetSheetsContext = createContext<Dispatch<SetStateAction<SheetsById>> | nu
  * another is closing, and on Android they cover toasts.
  */
 export function SheetHost({ children }: PropsWithChildren): ReactElement {
-  const [sheetsById, setSheetsById] = useState<SheetsById>({});
-  const sheets = Object.entries(sheetsById);
+  const [sheetsById, setSheetsById] = useState<SheetsById>(new Map());
   return (
     <SetSheetsContext value={setSheetsById}>
       {/* A view that became non-collapsible with aria-hidden would remount the native screens. */}
-      <Column flex={1} collapsable={false} aria-hidden={sheets.length > 0}>
+      <Column flex={1} collapsable={false} aria-hidden={sheetsById.size > 0}>
         {children}
       </Column>
-      {sheets.map(([id, sheet]) => (
+      {[...sheetsById].map(([id, sheet]) => (
         <Fragment key={id}>{sheet}</Fragment>
       ))}
     </SetSheetsContext>
@@ -45,12 +44,12 @@ export function SheetPortal({ children }: PropsWithChildren): null {
   if (setSheetsById === null) throw new Error('SheetPortal requires a SheetHost');
 
   useLayoutEffect(() => {
-    setSheetsById((sheetsById) => ({ ...sheetsById, [id]: children }));
+    setSheetsById((sheetsById) => new Map(sheetsById).set(id, children));
   }, [children, id, setSheetsById]);
 
-  useLayoutEffect(
-    () => () => setSheetsById(({ [id]: _closedSheet, ...otherSheets }) => otherSheets),
-    [id, setSheetsById],
-  );
+  useLayoutEffect(() => {
+    return () =>
+      setSheetsById((sheetsById) => new Map([...sheetsById].filter(([key]) => key !== id)));
+  }, [id, setSheetsById]);
   return null;
 }

@@ -1,9 +1,9 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { clampToRange, roundToDigits, type NumberRange } from '@/domain/units/numbers';
+import { useTranslation } from '@/i18n/TranslationProvider';
 
 import { Row } from './Flex';
 import { IconButton } from './IconButton';

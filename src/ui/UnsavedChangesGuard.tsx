@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n/TranslationProvider';
 
 import { ConfirmationSheet } from './ConfirmationSheet';
 

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { LocalDate } from '@/domain/plan/localDate';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useDateFormatters } from '@/i18n/useDateFormatters';
 import { IconButton } from '@/ui/IconButton';
 import { TitleHeader } from '@/ui/TitleHeader';

@@ -1,13 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { ProgramProgressCards } from '@/components/ProgramProgressCards';
 import { getDayCompletion } from '@/domain/plan/daySummary';
 import type { LocalDate } from '@/domain/plan/localDate';
 import { slots } from '@/domain/plan/planEntry';
-import type { SessionHeader } from '@/domain/session/session';
+import { isProgramActive } from '@/domain/program/programProgress';
 import { useCoachOverview, type CoachOverview } from '@/queries/coach';
-import { useLatestSession } from '@/queries/sessions';
 import { useToday } from '@/services/useToday';
 import { QueryContent } from '@/ui/QueryContent';
 import { Screen, ScreenScrollView } from '@/ui/Screen';
@@ -18,6 +15,7 @@ import { FirstWorkoutCard } from './FirstWorkoutCard';
 import { LastSessionSection } from './LastSessionSection';
 import { MissedWorkoutSection } from './MissedWorkoutSection';
 import { NextWorkoutSection } from './NextWorkoutSection';
+import { ProgramProgressCard } from './ProgramProgressCard';
 import { QuickStartSection } from './QuickStartSection';
 import { SetupSection } from './SetupSection';
 import { TodaySlotCard } from './TodaySlotCard';
@@ -25,12 +23,11 @@ import { TodaySlotCard } from './TodaySlotCard';
 interface CoachContentProps {
   today: LocalDate;
   overview: CoachOverview;
-  latestSession: SessionHeader | null;
 }
 
-function CoachContent({ today, overview, latestSession }: CoachContentProps): ReactElement {
-  const { todayWorkouts, missedWorkouts, nextWorkout, quickStartTemplates } = overview;
-  const navigation = useNavigation();
+function CoachContent({ today, overview }: CoachContentProps): ReactElement {
+  const { todayWorkouts, missedWorkouts, nextWorkout, quickStartTemplates, latestSession } =
+    overview;
 
   const hasPlan = todayWorkouts.length > 0 || missedWorkouts.length > 0 || nextWorkout !== null;
   const needsSetup = !hasPlan && quickStartTemplates.length === 0;
@@ -56,9 +53,9 @@ function CoachContent({ today, overview, latestSession }: CoachContentProps): Re
         ))
       )}
       <MissedWorkoutSection workouts={missedWorkouts} today={today} />
-      <ProgramProgressCards
-        onPress={(programId) => navigation.navigate('ProgramDetail', { programId })}
-      />
+      {overview.programProgress.filter(isProgramActive).map((progress) => (
+        <ProgramProgressCard key={progress.enrollment.id} progress={progress} />
+      ))}
       {!hasOpenWorkout && nextWorkout !== null && (
         <NextWorkoutSection workout={nextWorkout} today={today} />
       )}
@@ -72,19 +69,12 @@ function CoachContent({ today, overview, latestSession }: CoachContentProps): Re
 export function CoachHomeScreen(): ReactElement {
   const today = useToday();
   const overviewQuery = useCoachOverview(today);
-  const latestSessionQuery = useLatestSession();
   return (
     <Screen>
       <CoachHeader today={today} />
       <ScreenScrollView>
         <QueryContent query={overviewQuery}>
-          {(overview) => (
-            <QueryContent query={latestSessionQuery}>
-              {(latestSession) => (
-                <CoachContent today={today} overview={overview} latestSession={latestSession} />
-              )}
-            </QueryContent>
-          )}
+          {(overview) => <CoachContent today={today} overview={overview} />}
         </QueryContent>
       </ScreenScrollView>
     </Screen>

@@ -3,13 +3,13 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import Plus from 'lucide-react-native/icons/plus';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { LocalDate } from '@/domain/plan/localDate';
 import type { PlannedWorkout } from '@/domain/plan/planEntry';
 import { formatDuration } from '@/domain/units/duration';
 import { sumBy } from '@/domain/units/numbers';
 import { joinDetails } from '@/i18n/joinDetails';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Column, Row } from '@/ui/Flex';

@@ -1,9 +1,9 @@
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useStartWorkout } from '@/activeWorkout/useStartWorkout';
 import { createDefaultTabata } from '@/domain/template/defaults';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Card } from '@/ui/Card';
 import { IconHeading } from '@/ui/IconHeading';
 import { Text } from '@/ui/Text';

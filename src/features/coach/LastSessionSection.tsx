@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SessionRow } from '@/components/SessionRow';
 import type { LocalDate } from '@/domain/plan/localDate';
 import type { SessionHeader } from '@/domain/session/session';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Button } from '@/ui/Button';
 import { ListCard } from '@/ui/Card';
 import { SectionHeader } from '@/ui/SectionHeader';

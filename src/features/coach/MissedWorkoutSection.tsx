@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DatePickerSheet } from '@/components/DatePickerSheet';
 import { useMoveEntryToDay } from '@/components/useMoveEntryToDay';
 import type { LocalDate } from '@/domain/plan/localDate';
 import type { PlannedWorkout } from '@/domain/plan/planEntry';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useSetPlanEntrySkipped } from '@/queries/plan';
 import { useRescheduleProgram } from '@/queries/programs';
 import { useServices } from '@/services/ServicesContext';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useStartWorkout } from '@/activeWorkout/useStartWorkout';
@@ -8,12 +7,17 @@ import { useTemplateSummary } from '@/components/useTemplateSummary';
 import { WorkoutProfile } from '@/components/WorkoutProfile';
 import { createDefaultTabata } from '@/domain/template/defaults';
 import type { Template, TemplateDefinition } from '@/domain/template/template';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Button } from '@/ui/Button';
 import { TouchableCard } from '@/ui/Card';
 import { Column } from '@/ui/Flex';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Text } from '@/ui/Text';
 import { screenMargin, spacing } from '@/ui/tokens';
+import { useMountedItems } from '@/ui/useMountedItems';
+
+/** As many cards as a phone shows without scrolling. */
+const mountBatchSize = 3;
 
 interface QuickStartCardProps {
   definition: TemplateDefinition;
@@ -49,6 +53,7 @@ function QuickStartCard({ definition, templateId }: QuickStartCardProps): ReactE
 export function QuickStartSection({ templates }: { templates: readonly Template[] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const mountedTemplates = useMountedItems(templates, mountBatchSize);
   return (
     <>
       <SectionHeader
@@ -69,7 +74,7 @@ export function QuickStartSection({ templates }: { templates: readonly Template[
         style={styles.row}
         contentContainerStyle={styles.rowContent}
       >
-        {templates.map(({ id, definition }) => (
+        {mountedTemplates.map(({ id, definition }) => (
           <QuickStartCard key={id} definition={definition} templateId={id} />
         ))}
         {templates.length === 0 && (

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { ListCard } from '@/ui/Card';
 import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';

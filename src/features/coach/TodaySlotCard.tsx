@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Play from 'lucide-react-native/icons/play';
 import { Fragment, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useStartWorkout } from '@/activeWorkout/useStartWorkout';
 import { EntryHeading } from '@/components/EntryHeading';
@@ -11,6 +10,7 @@ import { SlotLabel } from '@/components/SlotLabel';
 import { useTemplateSummary } from '@/components/useTemplateSummary';
 import type { LocalDate } from '@/domain/plan/localDate';
 import type { PlannedWorkout, Slot } from '@/domain/plan/planEntry';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Card, Divider, TouchableCard } from '@/ui/Card';
 import { Row } from '@/ui/Flex';
 import { Icon } from '@/ui/Icon';

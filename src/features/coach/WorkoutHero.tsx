@@ -1,6 +1,5 @@
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useTemplateSummary } from '@/components/useTemplateSummary';
 import { WorkoutProfile } from '@/components/WorkoutProfile';
@@ -8,6 +7,7 @@ import type { TimelineTotals } from '@/domain/template/segment';
 import type { TemplateDefinition } from '@/domain/template/template';
 import { formatDuration, roundToMinutes } from '@/domain/units/duration';
 import { joinDetails } from '@/i18n/joinDetails';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/Flex';
 import { Text } from '@/ui/Text';

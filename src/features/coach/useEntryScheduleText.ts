@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import type { LocalDate } from '@/domain/plan/localDate';
 import type { PlanEntry } from '@/domain/plan/planEntry';
 import { joinDetails } from '@/i18n/joinDetails';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useDateFormatters } from '@/i18n/useDateFormatters';
 
 /** "Tomorrow · Morning" or "Mon, Jan 18 · Afternoon". */

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TemplatePicker } from '@/components/TemplatePicker';
 import type { Exercise } from '@/domain/exercise/exercise';
@@ -9,7 +8,7 @@ import { acceptsExercises, appendExercise } from '@/domain/template/appendExerci
 import { createDefaultStrengthItem } from '@/domain/template/defaults';
 import { templateLimits } from '@/domain/template/limits';
 import type { Template } from '@/domain/template/template';
-import { useLanguage } from '@/i18n/useLanguage';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useTemplates, useUpdateTemplate } from '@/queries/templates';
 import { Button } from '@/ui/Button';
 import { showToast } from '@/ui/toast';
@@ -19,8 +18,7 @@ function isEligibleTemplate(template: Template): boolean {
 }
 
 export function AddToTemplateButton({ exercise }: { exercise: Exercise }): ReactElement {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
   const navigation = useNavigation();
   const { data: templates } = useTemplates();
   const updateTemplate = useUpdateTemplate();

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ExerciseDemo } from '@/components/ExerciseDemo';
 import type { Exercise } from '@/domain/exercise/exercise';
 import { joinDetails } from '@/i18n/joinDetails';
-import { useLanguage } from '@/i18n/useLanguage';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { TouchableCard } from '@/ui/Card';
 import { Column } from '@/ui/Flex';
 import { Text } from '@/ui/Text';
@@ -25,9 +24,9 @@ export const ExerciseCard = memo(function ExerciseCard({
   exercise,
   isPlaying,
 }: ExerciseCardProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const navigation = useNavigation();
-  const name = exercise.name[useLanguage()];
+  const name = exercise.name[language];
   const muscles = joinDetails(
     ...exercise.muscles.slice(0, maxMuscleCount).map((muscle) => t(`exercises.muscles.${muscle}`)),
   );

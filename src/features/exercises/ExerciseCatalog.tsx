@@ -1,10 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ViewToken } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { NoMatchState } from '@/components/NoMatchState';
-import type { Exercise, ExerciseId } from '@/domain/exercise/exercise';
+import type { ExerciseId } from '@/domain/exercise/exercise';
 import { emptyExerciseFilter, filterExercises } from '@/domain/exercise/filterExercises';
 import { Column } from '@/ui/Flex';
 import { ScreenScrollView } from '@/ui/Screen';
@@ -25,19 +24,14 @@ function useColumnCount(): number {
 }
 
 export function ExerciseCatalog(): ReactElement {
-  const isFocused = useIsFocused();
+  // Stopping the demos must not delay the transition to the next screen.
+  const isFocused = useDeferredValue(useIsFocused());
   const columnCount = useColumnCount();
   const [filter, setFilter] = useState(emptyExerciseFilter);
   // The previous cards stay on screen until the next list has rendered.
   const shownFilter = useDeferredValue(filter);
-  const matchingExercises = useMemo(() => filterExercises(shownFilter), [shownFilter]);
+  const matchingExercises = filterExercises(shownFilter);
   const [visibleIds, setVisibleIds] = useState<ExerciseId[]>([]);
-
-  const handleViewableItemsChanged = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken<Exercise>[] }) =>
-      setVisibleIds(viewableItems.map((token) => token.item.id)),
-    [],
-  );
 
   return (
     <>
@@ -59,7 +53,9 @@ export function ExerciseCatalog(): ReactElement {
             <ExerciseCard exercise={item} isPlaying={isFocused && visibleIds.includes(item.id)} />
           )}
           viewabilityConfig={viewabilityConfig}
-          onViewableItemsChanged={handleViewableItemsChanged}
+          onViewableItemsChanged={({ viewableItems }) =>
+            setVisibleIds(viewableItems.map((token) => token.item.id))
+          }
           contentContainerStyle={styles.listContent}
         />
       )}

@@ -1,13 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ExerciseDemo } from '@/components/ExerciseDemo';
 import { ExerciseProgress } from '@/components/ExerciseProgress';
 import { ExerciseSteps } from '@/components/ExerciseSteps';
 import { getExercise } from '@/domain/exercise/catalog';
-import { useLanguage } from '@/i18n/useLanguage';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import type { RootScreenProps } from '@/routes';
 import { Card } from '@/ui/Card';
 import { Row } from '@/ui/Flex';
@@ -26,8 +25,7 @@ const demoHeightFraction = 0.38;
 export function ExerciseDetailScreen({ route }: RootScreenProps<'ExerciseDetail'>): ReactElement {
   const { exerciseId } = route.params;
   const exercise = getExercise(exerciseId);
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
   const isFocused = useIsFocused();
   const demoHeight = Math.round(useWindowDimensions().height * demoHeightFraction);
   return (

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { HomeConstraintChips } from '@/components/HomeConstraintChips';
 import { bodyAreas } from '@/domain/exercise/exercise';
 import { filterExercises, type ExerciseFilter } from '@/domain/exercise/filterExercises';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Chip, ChipRow } from '@/ui/Chip';
 import { Column } from '@/ui/Flex';
 

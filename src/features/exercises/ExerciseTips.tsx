@@ -1,12 +1,11 @@
 import Feather from 'lucide-react-native/icons/feather';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ExerciseId } from '@/domain/exercise/exercise';
 import { exerciseInstructions } from '@/domain/exercise/exerciseInstructions';
-import { useLanguage } from '@/i18n/useLanguage';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { ListCard } from '@/ui/Card';
 import { Column, Row } from '@/ui/Flex';
 import { Icon } from '@/ui/Icon';
@@ -19,8 +18,7 @@ const tips = [
 ] as const;
 
 export function ExerciseTips({ exerciseId }: { exerciseId: ExerciseId }): ReactElement {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
   return (
     <ListCard>
       {tips.map(({ field, icon, color }) => (

@@ -1,9 +1,9 @@
 import { useFormik } from 'formik';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { PlannedWorkout } from '@/domain/plan/planEntry';
 import { createManualSession } from '@/domain/session/createManualSession';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { usePlannedWorkout } from '@/queries/plan';
 import { useSaveSession } from '@/queries/sessions';
 import { useSettings } from '@/queries/settings';

@@ -2,10 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Flame from 'lucide-react-native/icons/flame';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { addDaysToDate, getWeekStart, type LocalDate } from '@/domain/plan/localDate';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useStreakWeekCount } from '@/queries/history';
 import { usePlannedWorkouts } from '@/queries/plan';
 import { useFirstWeekday } from '@/services/useFirstWeekday';

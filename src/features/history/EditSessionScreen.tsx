@@ -1,8 +1,8 @@
 import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Session } from '@/domain/session/session';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useCorrectSession, useSession } from '@/queries/sessions';
 import { useSettings } from '@/queries/settings';
 import type { RootScreenProps } from '@/routes';

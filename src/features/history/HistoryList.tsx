@@ -1,10 +1,10 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { TemplateTypeFilter } from '@/components/TemplateTypeFilter';
 import type { TemplateType } from '@/domain/template/template';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useToday } from '@/services/useToday';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SessionRow } from '@/components/SessionRow';
 import type { LocalDate } from '@/domain/plan/localDate';
 import { getActiveMinutes, type WeekTotals } from '@/domain/session/weekTotals';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Divider } from '@/ui/Card';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { createThemedStyles } from '@/ui/theme';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type ReactElement } from 'react';
 
 import { ProfileIllustration } from '@/components/ProfileIllustration';
 import type { TemplateType } from '@/domain/template/template';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useHistoryPages } from '@/queries/history';
 import { useFirstWeekday } from '@/services/useFirstWeekday';
 import { Button } from '@/ui/Button';
@@ -49,10 +49,7 @@ export function HistoryScreen(): ReactElement {
   const [type, setType] = useState<TemplateType | null>(null);
   const query = useHistoryPages(type, firstWeekday);
   const pages = query.data?.pages;
-  const items = useMemo(
-    () => createHistoryListItems(pages ?? [], firstWeekday),
-    [pages, firstWeekday],
-  );
+  const items = createHistoryListItems(pages ?? [], firstWeekday);
   // Placeholder data is the result of the previous filter.
   const isHistoryEmpty =
     type === null && query.isSuccess && !query.isPlaceholderData && items.length === 0;

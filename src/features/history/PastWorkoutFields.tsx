@@ -1,13 +1,13 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import LayoutList from 'lucide-react-native/icons/layout-list';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DatePickerSheet } from '@/components/DatePickerSheet';
 import { TemplatePicker } from '@/components/TemplatePicker';
 import { TemplateTypeTile } from '@/components/TemplateTypeTile';
 import { useTemplateSummary } from '@/components/useTemplateSummary';
 import { templateTypes, type Template } from '@/domain/template/template';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useDateFormatters } from '@/i18n/useDateFormatters';
 import { useSettings } from '@/queries/settings';
 import { useTemplates } from '@/queries/templates';

@@ -1,10 +1,10 @@
 import Play from 'lucide-react-native/icons/play';
-import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 
 import { useStartWorkout } from '@/activeWorkout/useStartWorkout';
 import { rebuildDefinition } from '@/domain/session/rebuildDefinition';
 import type { Session } from '@/domain/session/session';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useTemplate } from '@/queries/templates';
 import { Button } from '@/ui/Button';
 import { ScreenFooter } from '@/ui/Screen';
@@ -16,10 +16,8 @@ export function RepeatSessionFooter({ session }: { session: Session }): ReactEle
   const startWorkout = useStartWorkout();
   const { templateId } = session;
   const { data: template } = useTemplate(templateId);
-  const definition = useMemo(
-    () => (templateId === null ? rebuildDefinition(session) : (template?.definition ?? null)),
-    [session, template, templateId],
-  );
+  const definition =
+    templateId === null ? rebuildDefinition(session) : (template?.definition ?? null);
 
   if (templateId !== null && template === null) {
     return (

@@ -1,10 +1,10 @@
 import type { FormikErrors } from 'formik';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EffortPicker } from '@/components/EffortPicker';
 import { hasDistance } from '@/domain/session/sessionDistance';
 import type { TemplateType } from '@/domain/template/template';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useSettings } from '@/queries/settings';
 import { Card } from '@/ui/Card';
 import { FieldError } from '@/ui/FieldError';

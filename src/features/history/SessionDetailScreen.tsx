@@ -1,8 +1,8 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useDeleteSession, useSession } from '@/queries/sessions';
 import type { RootScreenProps } from '@/routes';
 import { ConfirmationSheet } from '@/ui/ConfirmationSheet';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PersonalRecordList } from '@/components/PersonalRecordList';
 import { SessionStatistics } from '@/components/SessionStatistics';
 import type { Session } from '@/domain/session/session';
 import { groupSegmentsByItem } from '@/domain/session/sessionResults';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { ListCard } from '@/ui/Card';
 import { Row } from '@/ui/Flex';
 import { ScreenScrollView } from '@/ui/Screen';

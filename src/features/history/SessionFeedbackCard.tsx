@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatEffort } from '@/components/EffortPicker';
 import { perceivedEffortRange, type SessionHeader } from '@/domain/session/session';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Card, ListCard } from '@/ui/Card';
 import { Column, Row } from '@/ui/Flex';
 import { ListRow } from '@/ui/ListRow';

@@ -1,8 +1,8 @@
 import type { MutationStatus } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Button } from '@/ui/Button';
 import { FieldError } from '@/ui/FieldError';
 import { NavigationBar } from '@/ui/NavigationBar';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SessionItemRow } from '@/components/SessionItemRow';
@@ -9,6 +8,7 @@ import type { ItemSegments } from '@/domain/session/sessionResults';
 import { groupActualSets, groupPlannedSets, type SetGroup } from '@/domain/session/setGroups';
 import type { TemplateType } from '@/domain/template/template';
 import { joinDetails } from '@/i18n/joinDetails';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Column, Row } from '@/ui/Flex';
 import { Text } from '@/ui/Text';
 import { maxFontScale, spacing } from '@/ui/tokens';

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { WorkoutProfile } from '@/components/WorkoutProfile';
 import type { SessionSegment } from '@/domain/session/session';
@@ -14,7 +14,7 @@ function createProfileSegment(segment: SessionSegment): ProfileSegment {
 
 /** Draws completed segments as they were done, and the others dimmed as they were planned. */
 export function SessionProfileCard({ segments }: { segments: SessionSegment[] }): ReactElement {
-  const profileSegments = useMemo(() => segments.map(createProfileSegment), [segments]);
+  const profileSegments = segments.map(createProfileSegment);
   return (
     <Card>
       <WorkoutProfile

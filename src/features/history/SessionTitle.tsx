@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { hasKnownStartTime } from '@/domain/session/hasKnownStartTime';
 import type { SessionHeader } from '@/domain/session/session';
 import { joinDetails } from '@/i18n/joinDetails';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useDateFormatters } from '@/i18n/useDateFormatters';
 import { Column } from '@/ui/Flex';
 import { Text } from '@/ui/Text';

@@ -1,13 +1,13 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { addDaysToDate, getWeekStart, type LocalDate } from '@/domain/plan/localDate';
 import { getActiveMinutes, type WeekTotals } from '@/domain/session/weekTotals';
 import type { TemplateType } from '@/domain/template/template';
 import { convertFromKm } from '@/domain/units/distance';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useDateFormatters } from '@/i18n/useDateFormatters';
 import { useWeeklyActivity } from '@/queries/history';
 import { useSettings } from '@/queries/settings';
@@ -46,6 +46,38 @@ function WeekStatistics({ totals }: { totals: WeekTotals }): ReactElement {
   );
 }
 
+interface WeekChartProps {
+  weeks: readonly WeekTotals[];
+  today: LocalDate;
+  selectedIndex: number;
+  onSelect: (index: number) => void;
+}
+
+function WeekChart({ weeks, today, selectedIndex, onSelect }: WeekChartProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormatters();
+  const formatWeek = useWeekFormatter(today);
+
+  function createColumn(totals: WeekTotals): ChartColumn {
+    const minutes = getActiveMinutes(totals);
+    return {
+      value: minutes,
+      valueText: String(minutes),
+      axisText: formatDate(totals.weekStart, 'numericMonthDay'),
+      label: `${formatWeek(totals.weekStart)}: ${t('workout.minutes', { count: minutes })}`,
+    };
+  }
+
+  return (
+    <ColumnChart
+      label={t('history.chart.label')}
+      columns={weeks.map(createColumn)}
+      highlightedIndex={selectedIndex}
+      onSelect={onSelect}
+    />
+  );
+}
+
 interface WeeklyActivityCardProps {
   today: LocalDate;
   /** Null selects all types. */
@@ -54,7 +86,6 @@ interface WeeklyActivityCardProps {
 
 export function WeeklyActivityCard({ today, type }: WeeklyActivityCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useDateFormatters();
   const formatWeek = useWeekFormatter(today);
   const currentWeekStart = getWeekStart(today, useFirstWeekday());
   const { columnCount: weekCount } = useChartLayout();
@@ -66,16 +97,6 @@ export function WeeklyActivityCard({ today, type }: WeeklyActivityCardProps): Re
 
   function getWeekStartAt(offset: number): LocalDate {
     return addDaysToDate(currentWeekStart, -7 * offset);
-  }
-
-  function createColumn(totals: WeekTotals): ChartColumn {
-    const minutes = getActiveMinutes(totals);
-    return {
-      value: minutes,
-      valueText: String(minutes),
-      axisText: formatDate(totals.weekStart, 'numericMonthDay'),
-      label: `${formatWeek(totals.weekStart)}: ${t('workout.minutes', { count: minutes })}`,
-    };
   }
 
   const query = useWeeklyActivity(
@@ -110,10 +131,10 @@ export function WeeklyActivityCard({ today, type }: WeeklyActivityCardProps): Re
         {({ weeks }) => (
           <>
             {weeks[selectedIndex] && <WeekStatistics totals={weeks[selectedIndex]} />}
-            <ColumnChart
-              label={t('history.chart.label')}
-              columns={weeks.map(createColumn)}
-              highlightedIndex={selectedIndex}
+            <WeekChart
+              weeks={weeks}
+              today={today}
+              selectedIndex={selectedIndex}
               onSelect={(index) => setSelectedOffset(oldestOffset - index)}
             />
           </>

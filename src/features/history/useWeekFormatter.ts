@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   addDaysToDate,
   getMonthStart,
   getWeekStart,
   type LocalDate,
 } from '@/domain/plan/localDate';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useDateFormatters } from '@/i18n/useDateFormatters';
 import { useFirstWeekday } from '@/services/useFirstWeekday';
 

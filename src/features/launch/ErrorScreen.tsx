@@ -4,9 +4,9 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 
 import { isStorageError } from '@/domain/storageError';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { ErrorDetails } from '@/ui/ErrorDetails';

@@ -1,8 +1,8 @@
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getLocalDate } from '@/domain/plan/localDate';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useServices } from '@/services/ServicesContext';
 import { Button, type ButtonProps } from '@/ui/Button';
 import { FieldError } from '@/ui/FieldError';

@@ -1,8 +1,7 @@
 import { useFormik, type FormikErrors } from 'formik';
 import type { TFunction } from 'i18next';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import { useCallback, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useRef, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
@@ -11,6 +10,7 @@ import { formatMinutesAndSeconds } from '@/domain/units/duration';
 import { getPaceRangeSec } from '@/domain/units/pace';
 import { formatSpeedValue, speedUnitSymbols } from '@/domain/units/speed';
 import { formatSpeedRangeError } from '@/i18n/formatSpeedRangeError';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useSettings } from '@/queries/settings';
 import { Card } from '@/ui/Card';
 import { FieldError } from '@/ui/FieldError';
@@ -54,14 +54,11 @@ export function PaceCalculator(): ReactElement {
   // Invalid text has no value in the other unit, where both fields are therefore empty.
   const errorMessage = entry.unit === unit ? form.errors.text : undefined;
 
-  const selectSpeed = useCallback(
-    (selectedSpeedKmh: number) => {
-      Keyboard.dismiss();
-      void setValues({ field: 'speed', text: formatSpeedValue(selectedSpeedKmh, unit), unit });
-      scrollViewRef.current?.scrollTo({ y: 0 });
-    },
-    [setValues, unit],
-  );
+  function selectSpeed(selectedSpeedKmh: number): void {
+    Keyboard.dismiss();
+    void setValues({ field: 'speed', text: formatSpeedValue(selectedSpeedKmh, unit), unit });
+    scrollViewRef.current?.scrollTo({ y: 0 });
+  }
 
   function renderField(field: PaceField, unitText: string, placeholder: string): ReactElement {
     return (

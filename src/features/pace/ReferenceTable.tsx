@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { convertToKm, type DistanceUnit } from '@/domain/units/distance';
 import { formatSpeedValue, speedUnitSymbols } from '@/domain/units/speed';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Card } from '@/ui/Card';
 import { Row } from '@/ui/Flex';
 import { Text, type TextProps } from '@/ui/Text';

@@ -1,12 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SessionStatusIcon } from '@/components/SessionStatusIcon';
 import { slotAppearances } from '@/components/SlotLabel';
 import type { LocalDate } from '@/domain/plan/localDate';
 import type { PlannedWorkout } from '@/domain/plan/planEntry';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useDateFormatters } from '@/i18n/useDateFormatters';
 import { Column, Row } from '@/ui/Flex';
 import { Icon } from '@/ui/Icon';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MonthGrid } from '@/components/MonthGrid';
@@ -18,7 +18,7 @@ interface CalendarCardProps {
   onMonthChange: (monthStart: LocalDate) => void;
 }
 
-export const CalendarCard = memo(function CalendarCard({
+export function CalendarCard({
   month: { monthStart, summariesByDate },
   today,
   onMonthChange,
@@ -44,6 +44,6 @@ export const CalendarCard = memo(function CalendarCard({
       <CalendarLegend />
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({ card: { paddingHorizontal: spacing.sm } });

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { maxWeekColumnFontScale } from '@/components/MonthGrid';
 import type { DaySummary } from '@/domain/plan/daySummary';
 import type { LocalDate } from '@/domain/plan/localDate';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useDateFormatters } from '@/i18n/useDateFormatters';
 import { Dot } from '@/ui/Dot';
 import { Text } from '@/ui/Text';

@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { slotAppearances } from '@/components/SlotLabel';
 import { slots } from '@/domain/plan/planEntry';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Dot } from '@/ui/Dot';
 import { Row } from '@/ui/Flex';
 import { Text } from '@/ui/Text';

@@ -1,8 +1,8 @@
-import { useCallback, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type ReactElement } from 'react';
 
 import { MonthButtons } from '@/components/MonthButtons';
 import { getMonthStart, type LocalDate } from '@/domain/plan/localDate';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useDateFormatters } from '@/i18n/useDateFormatters';
 import { useMonthSummaries } from '@/queries/plan';
 import { useToday } from '@/services/useToday';
@@ -27,12 +27,9 @@ export function CalendarScreen(): ReactElement {
   const hasTodayButton = monthStart !== currentMonthStart;
   const summariesQuery = useMonthSummaries(monthStart);
 
-  const showMonth = useCallback(
-    (newMonthStart: LocalDate) => {
-      setOtherMonthStart(newMonthStart === currentMonthStart ? null : newMonthStart);
-    },
-    [currentMonthStart],
-  );
+  function showMonth(newMonthStart: LocalDate): void {
+    setOtherMonthStart(newMonthStart === currentMonthStart ? null : newMonthStart);
+  }
 
   return (
     <Screen>

@@ -1,11 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { isSameYear } from '@/domain/plan/localDate';
 import { slots } from '@/domain/plan/planEntry';
 import { joinDetails } from '@/i18n/joinDetails';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useDateFormatters } from '@/i18n/useDateFormatters';
 import { usePlannedWorkouts } from '@/queries/plan';
 import type { RootScreenProps } from '@/routes';
@@ -27,8 +27,8 @@ export function DayDetailScreen({ route }: RootScreenProps<'DayDetail'>): ReactE
   const { formatDate, formatRelativeDay } = useDateFormatters();
   const today = useToday();
   const workoutsQuery = usePlannedWorkouts(date, date);
-  const addEntryFlow = useAddEntryFlow(date);
-  const entryMenuFlow = useEntryMenuFlow(today);
+  const { startAdding, sheet: addEntrySheet } = useAddEntryFlow(date);
+  const { openMenu, sheet: entryMenuSheet } = useEntryMenuFlow(today);
   const dateText = formatDate(date, isSameYear(date, today) ? 'monthDay' : 'shortMonthDayYear');
 
   return (
@@ -38,7 +38,7 @@ export function DayDetailScreen({ route }: RootScreenProps<'DayDetail'>): ReactE
           <IconButton
             icon={Plus}
             label={t('plan.day.addWorkout')}
-            onPress={() => addEntryFlow.startAdding(null)}
+            onPress={() => startAdding(null)}
           />
         }
       />
@@ -57,15 +57,15 @@ export function DayDetailScreen({ route }: RootScreenProps<'DayDetail'>): ReactE
                 slot={slot}
                 workouts={workouts.filter(({ entry }) => entry.slot === slot)}
                 today={today}
-                onAdd={() => addEntryFlow.startAdding(slot)}
-                onOpenMenu={entryMenuFlow.openMenu}
+                onAdd={() => startAdding(slot)}
+                onOpenMenu={openMenu}
               />
             ))
           }
         </QueryContent>
       </ScreenScrollView>
-      {addEntryFlow.sheet}
-      {entryMenuFlow.sheet}
+      {addEntrySheet}
+      {entryMenuSheet}
     </Screen>
   );
 }

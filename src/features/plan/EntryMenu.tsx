@@ -4,12 +4,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { slotAppearances } from '@/components/SlotLabel';
 import { listEntryActions, type EntryAction } from '@/domain/plan/entryActions';
 import type { LocalDate } from '@/domain/plan/localDate';
 import { getOtherSlot, type PlannedWorkout } from '@/domain/plan/planEntry';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { ActionSheet, type SheetAction } from '@/ui/ActionSheet';
 
 interface EntryMenuProps {

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useStartWorkout } from '@/activeWorkout/useStartWorkout';
 import { EntryHeading } from '@/components/EntryHeading';
@@ -12,6 +11,7 @@ import { WorkoutProfile } from '@/components/WorkoutProfile';
 import { getEntryStatus } from '@/domain/plan/entryStatus';
 import type { LocalDate } from '@/domain/plan/localDate';
 import type { PlannedWorkout } from '@/domain/plan/planEntry';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Card } from '@/ui/Card';
 import { Column, Row } from '@/ui/Flex';
 import { IconButton } from '@/ui/IconButton';

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { WeekdayPicker } from '@/components/WeekdayPicker';
@@ -11,6 +10,7 @@ import {
   type WeeklyRepeat,
 } from '@/domain/plan/weeklyRepeat';
 import { joinDetails } from '@/i18n/joinDetails';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useDateFormatters } from '@/i18n/useDateFormatters';
 import { useFirstWeekday } from '@/services/useFirstWeekday';
 import { Button } from '@/ui/Button';

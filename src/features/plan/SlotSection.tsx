@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SlotLabel } from '@/components/SlotLabel';
 import type { LocalDate } from '@/domain/plan/localDate';
 import type { PlannedWorkout, Slot } from '@/domain/plan/planEntry';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/Flex';
 import { Text } from '@/ui/Text';

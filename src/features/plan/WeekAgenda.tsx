@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { groupBy } from '@/domain/groupBy';
 import { addDaysToDate, getWeekStart, type LocalDate } from '@/domain/plan/localDate';
 import type { PlannedWorkout } from '@/domain/plan/planEntry';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { usePlannedWorkouts } from '@/queries/plan';
 import { useFirstWeekday } from '@/services/useFirstWeekday';
 import { Button } from '@/ui/Button';

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { slotAppearances } from '@/components/SlotLabel';
 import { TemplatePicker } from '@/components/TemplatePicker';
@@ -9,6 +8,7 @@ import type { LocalDate } from '@/domain/plan/localDate';
 import { slots, type Slot } from '@/domain/plan/planEntry';
 import type { Template } from '@/domain/template/template';
 import { joinDetails } from '@/i18n/joinDetails';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useDateFormatters } from '@/i18n/useDateFormatters';
 import { useAddPlanEntry } from '@/queries/plan';
 import { ActionSheet } from '@/ui/ActionSheet';

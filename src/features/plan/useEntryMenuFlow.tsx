@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DatePickerSheet } from '@/components/DatePickerSheet';
 import { useMoveEntryToDay } from '@/components/useMoveEntryToDay';
 import type { EntryAction } from '@/domain/plan/entryActions';
 import type { LocalDate } from '@/domain/plan/localDate';
 import { getOtherSlot, type PlanEntry, type PlannedWorkout } from '@/domain/plan/planEntry';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import {
   useMovePlanEntry,
   useRemovePlanEntries,

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { useWorkoutRunner } from '@/activeWorkout/useActiveWorkout';
 import { useServices } from '@/services/ServicesContext';
@@ -13,7 +13,11 @@ export function WorkoutView(): ReactElement {
   const { keepAwake } = useServices();
   const { getState } = useWorkoutRunner();
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
-  const confirmEnd = useCallback(() => setIsConfirmingEnd(!getState().isLocked), [getState]);
+
+  function confirmEnd(): void {
+    setIsConfirmingEnd(!getState().isLocked);
+  }
+
   useEffect(() => keepAwake.keepScreenAwake(), [keepAwake]);
   usePreventRemove(true, confirmEnd);
 

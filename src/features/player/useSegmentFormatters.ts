@@ -1,12 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { useUnitFormatters } from '@/components/useUnitFormatters';
 import { getExercise } from '@/domain/exercise/catalog';
 import { isCyclingInterval } from '@/domain/player/timeline';
 import type { Segment, SequencePosition } from '@/domain/template/segment';
 import { formatDuration } from '@/domain/units/duration';
 import { joinDetails } from '@/i18n/joinDetails';
-import { useLanguage } from '@/i18n/useLanguage';
+import { useTranslation } from '@/i18n/TranslationProvider';
 
 interface SegmentFormatters {
   formatName: (segment: Segment) => string;
@@ -19,8 +17,7 @@ interface SegmentFormatters {
 }
 
 export function useSegmentFormatters(): SegmentFormatters {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
   const { formatSpeed, formatIncline, formatCadence, formatWeight } = useUnitFormatters();
 
   function formatOrdinal(

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { ListCard } from '@/ui/Card';
 import { ListRow } from '@/ui/ListRow';
 import { GroupLabel } from '@/ui/SectionHeader';

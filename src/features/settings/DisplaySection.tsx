@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { themePreferences } from '@/domain/settings/settings';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useSettings, useUpdateSettings } from '@/queries/settings';
 import { ListCard } from '@/ui/Card';
 import { ControlRow } from '@/ui/ControlRow';

@@ -1,8 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Language } from '@/domain/language';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Icon } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
 

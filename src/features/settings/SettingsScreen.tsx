@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { NavigationBar } from '@/ui/NavigationBar';
 import { Screen, ScreenScrollView } from '@/ui/Screen';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { speechRateRange } from '@/domain/settings/settings';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { ControlRow } from '@/ui/ControlRow';
 import { Stepper } from '@/ui/Stepper';
 import { Text } from '@/ui/Text';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DistanceUnitToggle } from '@/components/DistanceUnitToggle';
 import { PersonalSpeedsRow } from '@/components/PersonalSpeedsRow';
 import { weightUnits } from '@/domain/units/weight';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useSettings, useUpdateSettings } from '@/queries/settings';
 import { ListCard } from '@/ui/Card';
 import { ControlRow } from '@/ui/ControlRow';

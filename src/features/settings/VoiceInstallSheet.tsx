@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Button } from '@/ui/Button';
 import { NumberedList } from '@/ui/NumberedList';
 import { Sheet } from '@/ui/Sheet';

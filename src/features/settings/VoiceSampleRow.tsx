@@ -1,8 +1,8 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/TranslationProvider';
 import type { UtteranceResult } from '@/services/services';
 import { Icon } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useSettings, useUpdateSettings } from '@/queries/settings';
 import { ListCard } from '@/ui/Card';
 import { GroupLabel } from '@/ui/SectionHeader';

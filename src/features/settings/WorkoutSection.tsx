@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RepCountingSettings } from '@/components/RepCountingSettings';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useSettings, useUpdateSettings } from '@/queries/settings';
 import { ListCard } from '@/ui/Card';
 import { GroupLabel } from '@/ui/SectionHeader';

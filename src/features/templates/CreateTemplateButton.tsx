@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { IconButton } from '@/ui/IconButton';
 
 import { TypePicker } from './list/TypePicker';

@@ -1,10 +1,10 @@
 import { useFormik, type FormikHelpers } from 'formik';
-import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
 
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useSettings } from '@/queries/settings';
 import type { RootScreenProps } from '@/routes';
 import { FieldError } from '@/ui/FieldError';
@@ -58,12 +58,13 @@ export function TemplateEditorScreen({ route }: RootScreenProps<'TemplateEditor'
   const { values, dirty, isSubmitting, setFieldValue, submitForm } = useFormik({
     initialValues,
     validate: (submittedValues) => validateForm(t, submittedValues, settings).errors,
-    // Formik validates asynchronously, but the totals need the result in the keystroke's render.
+    // The totals need the parsed definition as well as the errors, so the render validates instead.
     validateOnChange: false,
     onSubmit: (submittedValues, { setSubmitting }) =>
       saveTemplate(parseFormValues(submittedValues, settings), () => setSubmitting(false)),
   });
-  const { definition, errors } = validateForm(t, values, settings);
+  // A typed digit is shown before the whole form has been validated and totalled.
+  const { definition, errors } = validateForm(t, useDeferredValue(values), settings);
   const [firstError] = Object.values(errors);
 
   return (

@@ -1,9 +1,9 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TemplateTypeFilter } from '@/components/TemplateTypeFilter';
 import type { Template, TemplateType } from '@/domain/template/template';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useTemplates } from '@/queries/templates';
 import { QueryContent } from '@/ui/QueryContent';
 import { screenMargin, spacing } from '@/ui/tokens';
@@ -19,9 +19,8 @@ function LoadedTemplateList({ templates }: { templates: Template[] }): ReactElem
   const [typeFilter, setTypeFilter] = useState<TemplateType | null>(null);
   // The previous rows stay on screen until the next list has rendered.
   const shownType = useDeferredValue(typeFilter);
-  const matchingTemplates = useMemo(
-    () => templates.filter(({ definition }) => shownType === null || definition.type === shownType),
-    [templates, shownType],
+  const matchingTemplates = templates.filter(
+    ({ definition }) => shownType === null || definition.type === shownType,
   );
 
   // A new template is the first one. It must not be hidden by the filter or the scroll position.

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Program } from '@/domain/program/program';
 import { isOpenEntry, type ActiveProgramProgress } from '@/domain/program/programProgress';
-import { useLanguage } from '@/i18n/useLanguage';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useLeaveProgram } from '@/queries/programs';
 import { Button } from '@/ui/Button';
 import { ConfirmationSheet } from '@/ui/ConfirmationSheet';
@@ -19,8 +18,7 @@ export function LeaveProgramButton({
   program,
   progress,
 }: LeaveProgramButtonProps): ReactElement | null {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
   const leaveProgram = useLeaveProgram();
   const [isConfirming, setIsConfirming] = useState(false);
   if (progress === undefined) return null;

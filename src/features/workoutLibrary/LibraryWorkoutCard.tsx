@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { TemplateOverview } from '@/components/TemplateOverview';
@@ -9,6 +8,7 @@ import { useTemplateSummary } from '@/components/useTemplateSummary';
 import type { LibraryWorkout } from '@/domain/library/workoutContent';
 import { getRequirements } from '@/domain/library/workoutRequirements';
 import { joinDetails } from '@/i18n/joinDetails';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { TouchableCard } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { spacing } from '@/ui/tokens';

@@ -2,14 +2,13 @@ import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useStartWorkout } from '@/activeWorkout/useStartWorkout';
 import { PersonalSpeedsRow } from '@/components/PersonalSpeedsRow';
 import { getLibraryWorkout } from '@/domain/library/libraryWorkouts';
 import { resolveWorkout, type WorkoutSettings } from '@/domain/library/workoutContent';
 import { getRequirements } from '@/domain/library/workoutRequirements';
-import { useLanguage } from '@/i18n/useLanguage';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useAddLibraryTemplate, useIdenticalTemplate } from '@/queries/library';
 import type { RootScreenProps } from '@/routes';
 import { Button } from '@/ui/Button';
@@ -32,8 +31,7 @@ export function LibraryWorkoutDetailScreen({
 }: RootScreenProps<'LibraryWorkoutDetail'>): ReactElement {
   const workout = getLibraryWorkout(route.params.workoutId);
   const requirements = getRequirements(workout.content);
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
   const definition = useWorkoutDefinition(workout);
   const templateId = useIdenticalTemplate(definition).data?.id ?? null;
   const isAdded = templateId !== null;

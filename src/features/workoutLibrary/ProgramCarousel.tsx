@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ExerciseDemo } from '@/components/ExerciseDemo';
@@ -9,7 +8,7 @@ import { isProgramActive } from '@/domain/program/programProgress';
 import { programsById } from '@/domain/program/programsById';
 import { getProgramRequirements } from '@/domain/program/programSummary';
 import { joinDetails } from '@/i18n/joinDetails';
-import { useLanguage } from '@/i18n/useLanguage';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useProgramProgress } from '@/queries/programs';
 import { Column, Row } from '@/ui/Flex';
 import { Text } from '@/ui/Text';
@@ -48,8 +47,7 @@ interface ProgramCardProps {
 }
 
 function ProgramCard({ program, isActive, width }: ProgramCardProps): ReactElement {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
   const navigation = useNavigation();
   const overline = joinDetails(
     t(`workout.types.${program.type}`),
@@ -77,7 +75,7 @@ function ProgramCard({ program, isActive, width }: ProgramCardProps): ReactEleme
 }
 
 /** Scrolls to the screen edges. Its parent must have the screen margin as horizontal padding. */
-export const ProgramCarousel = memo(function ProgramCarousel(): ReactElement {
+export function ProgramCarousel(): ReactElement {
   const { data: progressList = [] } = useProgramProgress();
   const activeIds = progressList
     .filter(isProgramActive)
@@ -105,7 +103,7 @@ export const ProgramCarousel = memo(function ProgramCarousel(): ReactElement {
       ))}
     </ScrollView>
   );
-});
+}
 
 const styles = StyleSheet.create({
   carousel: { marginHorizontal: -screenMargin },

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { workoutsPerWeek, type Program } from '@/domain/program/program';
@@ -20,10 +20,7 @@ interface ProgramChartProps {
 /** One bar per workout, grouped by week. Its height is the training load. */
 export function ProgramChart({ program, height, progress }: ProgramChartProps): ReactElement {
   const colors = useColors();
-  const workSecByWeek = useMemo(
-    () => program.weeks.map((week) => week.workouts.map(getWorkSec)),
-    [program],
-  );
+  const workSecByWeek = program.weeks.map((week) => week.workouts.map(getWorkSec));
   const maxWorkSec = Math.max(...workSecByWeek.flat());
 
   function getBarAppearance(workoutIndex: number): ViewStyle {

@@ -1,10 +1,10 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { BundledWorkout } from '@/domain/library/workoutContent';
 import { isProgramActive } from '@/domain/program/programProgress';
 import { programsById } from '@/domain/program/programsById';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useProgramProgress } from '@/queries/programs';
 import type { RootScreenProps } from '@/routes';
 import { Button } from '@/ui/Button';

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { listProgramWorkouts, workoutsPerWeek, type Program } from '@/domain/program/program';
 import type { ProgramProgress } from '@/domain/program/programProgress';
 import { getWorkoutMinutesRange } from '@/domain/program/programSummary';
 import { joinDetails } from '@/i18n/joinDetails';
-import { useLanguage } from '@/i18n/useLanguage';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Column, Row } from '@/ui/Flex';
 import { Statistic } from '@/ui/Statistic';
 import { Text } from '@/ui/Text';
@@ -19,8 +18,7 @@ interface ProgramHeroProps {
 }
 
 export function ProgramHero({ program, progress }: ProgramHeroProps): ReactElement {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
   const minutes = getWorkoutMinutesRange(program);
   const workoutCount = listProgramWorkouts(program).length;
   const overline = joinDetails(

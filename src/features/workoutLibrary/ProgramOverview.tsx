@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PersonalSpeedsRow } from '@/components/PersonalSpeedsRow';
 import type { Program } from '@/domain/program/program';
 import { isProgramActive, type ProgramProgress } from '@/domain/program/programProgress';
 import { getProgramRequirements } from '@/domain/program/programSummary';
-import { useLanguage } from '@/i18n/useLanguage';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { ListCard } from '@/ui/Card';
 import { Column } from '@/ui/Flex';
 import { SectionHeader } from '@/ui/SectionHeader';
@@ -22,8 +21,7 @@ interface ProgramOverviewProps {
 
 /** Everything above the list of weeks. */
 export function ProgramOverview({ program, progress }: ProgramOverviewProps): ReactElement {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
   const requirements = getProgramRequirements(program);
   return (
     <Column gap="md">

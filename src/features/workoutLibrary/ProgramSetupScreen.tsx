@@ -1,6 +1,5 @@
 import { useFormik } from 'formik';
 import { useDeferredValue, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PersonalSpeedsRow } from '@/components/PersonalSpeedsRow';
 import type { WorkoutSettings } from '@/domain/library/workoutContent';
@@ -8,7 +7,7 @@ import { listProgramWorkouts } from '@/domain/program/program';
 import { programsById } from '@/domain/program/programsById';
 import { getDefaultSchedule, type ProgramSchedule } from '@/domain/program/programSchedule';
 import { getProgramRequirements } from '@/domain/program/programSummary';
-import { useLanguage } from '@/i18n/useLanguage';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useEnrollInProgram } from '@/queries/programs';
 import type { RootScreenProps } from '@/routes';
 import { useServices } from '@/services/ServicesContext';
@@ -27,8 +26,7 @@ export function ProgramSetupScreen({ route }: RootScreenProps<'ProgramSetup'>): 
   const { programId } = route.params;
   const program = programsById[programId];
   const requirements = getProgramRequirements(program);
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
   const { clock } = useServices();
   const enrollInProgram = useEnrollInProgram({ showsOwnError: true });
   const { runWithSpeeds, speedsSheet } = useSpeedsPrompt(requirements);

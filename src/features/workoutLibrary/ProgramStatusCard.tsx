@@ -1,7 +1,6 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { slotAppearances } from '@/components/SlotLabel';
@@ -9,6 +8,7 @@ import { useProgramPositionText } from '@/components/useProgramPositionText';
 import type { Program } from '@/domain/program/program';
 import type { ActiveProgramProgress } from '@/domain/program/programProgress';
 import { joinDetails } from '@/i18n/joinDetails';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useDateFormatters } from '@/i18n/useDateFormatters';
 import { useRescheduleProgram } from '@/queries/programs';
 import { useToday } from '@/services/useToday';

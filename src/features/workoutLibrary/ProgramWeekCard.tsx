@@ -1,14 +1,13 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { groupBy } from '@/domain/groupBy';
 import type { BundledWorkout } from '@/domain/library/workoutContent';
 import { workoutsPerWeek, type ProgramWeek } from '@/domain/program/program';
 import { isWorkoutDone, type ProgramProgress } from '@/domain/program/programProgress';
-import { useLanguage } from '@/i18n/useLanguage';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { ListCard } from '@/ui/Card';
 import { Row } from '@/ui/Flex';
 import { Icon } from '@/ui/Icon';
@@ -60,8 +59,7 @@ export const ProgramWeekCard = memo(function ProgramWeekCard({
   progress,
   onWorkoutPress,
 }: ProgramWeekCardProps): ReactElement {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
   const occurrencesByWorkout = groupBy(week.workouts, (workout) => workout);
   return (
     <View style={styles.week}>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ExerciseThumbnail } from '@/components/ExerciseDemo';
@@ -10,6 +9,7 @@ import type { BundledWorkout } from '@/domain/library/workoutContent';
 import type { Segment } from '@/domain/template/segment';
 import { listExerciseIds } from '@/domain/template/template';
 import { joinDetails } from '@/i18n/joinDetails';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Row } from '@/ui/Flex';
 import { ListRow } from '@/ui/ListRow';
 import { spacing } from '@/ui/tokens';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Level } from '@/domain/library/workoutContent';
 import type { WorkoutRequirements } from '@/domain/library/workoutRequirements';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Row } from '@/ui/Flex';
 import { Tag } from '@/ui/Tag';
 import type { ColorName } from '@/ui/tokens';

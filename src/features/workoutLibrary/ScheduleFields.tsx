@@ -1,12 +1,12 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DatePickerSheet } from '@/components/DatePickerSheet';
 import { WeekdayPicker } from '@/components/WeekdayPicker';
 import { slots } from '@/domain/plan/planEntry';
 import { areRecommendedWeekdays, type ProgramSchedule } from '@/domain/program/programSchedule';
 import { joinDetails } from '@/i18n/joinDetails';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useDateFormatters } from '@/i18n/useDateFormatters';
 import { useFirstWeekday } from '@/services/useFirstWeekday';
 import { useToday } from '@/services/useToday';

@@ -1,9 +1,9 @@
-import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 
 import { groupBy } from '@/domain/groupBy';
 import { getProgramPosition, listProgramWorkouts, type Program } from '@/domain/program/program';
 import { assignTrainingDates, type ProgramSchedule } from '@/domain/program/programSchedule';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useDateFormatters } from '@/i18n/useDateFormatters';
 import { useToday } from '@/services/useToday';
 import { Card } from '@/ui/Card';
@@ -22,10 +22,7 @@ interface SchedulePreviewProps {
 /** Four columns share the width of the card. */
 const maxCellFontScale = 1.3;
 
-export const SchedulePreview = memo(function SchedulePreview({
-  program,
-  schedule,
-}: SchedulePreviewProps): ReactElement {
+export function SchedulePreview({ program, schedule }: SchedulePreviewProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDate } = useDateFormatters();
@@ -68,7 +65,7 @@ export const SchedulePreview = memo(function SchedulePreview({
       </Card>
     </>
   );
-});
+}
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: spacing.xs },

@@ -1,9 +1,9 @@
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useStartWorkout } from '@/activeWorkout/useStartWorkout';
 import type { PlanEntry } from '@/domain/plan/planEntry';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useTemplates } from '@/queries/templates';
 import { useToday } from '@/services/useToday';
 import { Button } from '@/ui/Button';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { HomeConstraintChips } from '@/components/HomeConstraintChips';
 import { TemplateTypeFilter } from '@/components/TemplateTypeFilter';
 import type { WorkoutFilter } from '@/domain/library/libraryWorkouts';
 import { levels } from '@/domain/library/workoutContent';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { ChipRow } from '@/ui/Chip';
 import { Column } from '@/ui/Flex';
 import { ToggleChip } from '@/ui/ToggleChip';

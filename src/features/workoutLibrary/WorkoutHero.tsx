@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useTemplateSummary } from '@/components/useTemplateSummary';
 import { WorkoutProfile } from '@/components/WorkoutProfile';
 import type { TemplateDefinition } from '@/domain/template/template';
 import { roundToMinutes } from '@/domain/units/duration';
 import { joinDetails } from '@/i18n/joinDetails';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Column } from '@/ui/Flex';
 import { Statistic } from '@/ui/Statistic';
 import { Text } from '@/ui/Text';

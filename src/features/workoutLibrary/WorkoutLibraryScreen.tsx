@@ -1,9 +1,9 @@
-import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { NoMatchState } from '@/components/NoMatchState';
 import { emptyWorkoutFilter, filterLibraryWorkouts } from '@/domain/library/libraryWorkouts';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Column } from '@/ui/Flex';
 import { NavigationBar } from '@/ui/NavigationBar';
 import { Screen, useScreenPadding } from '@/ui/Screen';
@@ -19,7 +19,7 @@ export function WorkoutLibraryScreen(): ReactElement {
   const { t } = useTranslation();
   const screenPadding = useScreenPadding();
   const [filter, setFilter] = useState(emptyWorkoutFilter);
-  const workouts = useMemo(() => filterLibraryWorkouts(filter), [filter]);
+  const workouts = filterLibraryWorkouts(filter);
   return (
     <Screen>
       <NavigationBar title={t('library.title')} />

@@ -1,10 +1,8 @@
-import { useMemo } from 'react';
-
 import { resolveWorkout, type BundledWorkout } from '@/domain/library/workoutContent';
 import type { TemplateDefinition } from '@/domain/template/template';
 import { useSettings } from '@/queries/settings';
 
 export function useWorkoutDefinition(workout: BundledWorkout): TemplateDefinition {
   const settings = useSettings();
-  return useMemo(() => resolveWorkout(workout, settings), [workout, settings]);
+  return resolveWorkout(workout, settings);
 }

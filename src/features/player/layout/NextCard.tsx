@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   usePlayerState,
@@ -11,6 +10,7 @@ import { isWithinDoneDoubleTap } from '@/domain/player/reducePlayer';
 import { findCurrentSegment, findNextSegment } from '@/domain/player/timeline';
 import type { Segment } from '@/domain/template/segment';
 import { joinDetails } from '@/i18n/joinDetails';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Touchable } from '@/ui/Touchable';
 
 import { NextExercise, NextLine, NextRow } from './NextCardContent';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { usePlayerState } from '@/activeWorkout/useActiveWorkout';
@@ -9,6 +8,7 @@ import { useUnitFormatters } from '@/components/useUnitFormatters';
 import type { ExerciseId } from '@/domain/exercise/exercise';
 import type { Segment } from '@/domain/template/segment';
 import { joinDetails } from '@/i18n/joinDetails';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Column, Row } from '@/ui/Flex';
 import { createThemedStyles, useColors } from '@/ui/theme';
 import { minTouchSize, radii, spacing } from '@/ui/tokens';

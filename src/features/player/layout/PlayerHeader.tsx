@@ -4,13 +4,13 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   useIsVoiceUnavailable,
   usePlayerState,
   useWorkoutRunner,
 } from '@/activeWorkout/useActiveWorkout';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Row } from '@/ui/Flex';
 import { IconButton } from '@/ui/IconButton';
 import { createThemedStyles } from '@/ui/theme';

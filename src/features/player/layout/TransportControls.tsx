@@ -5,11 +5,11 @@ import Play from 'lucide-react-native/icons/play';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePlayerState, useWorkoutRunner } from '@/activeWorkout/useActiveWorkout';
 import { readyCountdownIndex } from '@/domain/player/playerState';
 import { isInRepSet } from '@/domain/player/timeline';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Column, Row } from '@/ui/Flex';
 import { IconButton } from '@/ui/IconButton';
 

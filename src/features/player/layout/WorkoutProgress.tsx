@@ -1,10 +1,10 @@
-import { useCallback, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 
 import { usePlayerState, useSnapshotValue } from '@/activeWorkout/useActiveWorkout';
 import { WorkoutProfile } from '@/components/WorkoutProfile';
 import { getTimeline } from '@/domain/player/timeline';
 import { formatDuration, roundToMinutes } from '@/domain/units/duration';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Column, Row } from '@/ui/Flex';
 
 import { PlayerText } from '../PlayerText';
@@ -32,13 +32,12 @@ export function WorkoutProgress(): ReactElement {
   const state = usePlayerState();
   const { isCompact } = usePlayerMetrics();
   const { segmentIndex } = state;
-  const isSegmentDimmed = useCallback((index: number) => index > segmentIndex, [segmentIndex]);
   return (
     <Column gap="xs">
       <WorkoutProfile
         segments={getTimeline(state).segments}
         height={isCompact ? 14 : 24}
-        isSegmentDimmed={isSegmentDimmed}
+        isSegmentDimmed={(index) => index > segmentIndex}
       />
       <Row justify="space-between">
         <WorkoutTimes />

@@ -1,6 +1,5 @@
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -15,6 +14,7 @@ import type { ExerciseId } from '@/domain/exercise/exercise';
 import { canAdjustTarget } from '@/domain/player/adjustments';
 import { getSideSwitchOffsetMs } from '@/domain/player/segmentTiming';
 import type { Segment } from '@/domain/template/segment';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Column } from '@/ui/Flex';
 import { createThemedStyles, useColors } from '@/ui/theme';
 import { radii, spacing } from '@/ui/tokens';

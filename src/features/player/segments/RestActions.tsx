@@ -1,11 +1,11 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { usePlayerState, useWorkoutRunner } from '@/activeWorkout/useActiveWorkout';
 import { findCorrectableSet } from '@/domain/player/adjustments';
 import { restExtensionSec } from '@/domain/player/reducePlayer';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Row } from '@/ui/Flex';
 import { spacing } from '@/ui/tokens';
 

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { intensityColors } from '@/components/intensityColors';
 import { useUnitFormatters } from '@/components/useUnitFormatters';
@@ -7,6 +6,7 @@ import type { Segment, SequencePosition } from '@/domain/template/segment';
 import { roundToDigits } from '@/domain/units/numbers';
 import { formatSpeedValue, speedUnitSymbols } from '@/domain/units/speed';
 import { joinDetails } from '@/i18n/joinDetails';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useSettings } from '@/queries/settings';
 
 import { TargetTile } from './TargetTile';

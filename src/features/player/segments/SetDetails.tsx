@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSnapshotValue, useWorkoutRunner } from '@/activeWorkout/useActiveWorkout';
 import type { ExerciseId } from '@/domain/exercise/exercise';
 import { templateLimits } from '@/domain/template/limits';
 import type { Segment } from '@/domain/template/segment';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { usePreviousExerciseSets } from '@/queries/progress';
 import { Column, Row } from '@/ui/Flex';
 import { Stepper } from '@/ui/Stepper';

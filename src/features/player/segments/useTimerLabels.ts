@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { usePlayerState } from '@/activeWorkout/useActiveWorkout';
 import { findCurrentSegment } from '@/domain/player/timeline';
 import { formatMinutesAndSeconds } from '@/domain/units/duration';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import type { ColorName } from '@/ui/tokens';
 
 import { getPhaseColor } from '../phaseColor';

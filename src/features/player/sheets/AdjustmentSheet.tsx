@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { clampToRange, roundToDigits, type NumberRange } from '@/domain/units/numbers';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/Flex';
 import { Sheet, type SheetProps } from '@/ui/Sheet';

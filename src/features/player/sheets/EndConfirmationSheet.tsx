@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSnapshotValue, useWorkoutRunner } from '@/activeWorkout/useActiveWorkout';
 import { minPartialSessionSec } from '@/domain/player/sessionRecord';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { ConfirmationSheet } from '@/ui/ConfirmationSheet';
 
 export function EndConfirmationSheet({ onClose }: { onClose: () => void }): ReactElement {

@@ -1,10 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePlayerState, useWorkoutRunner } from '@/activeWorkout/useActiveWorkout';
 import { RepCountingSettings } from '@/components/RepCountingSettings';
 import { getTimeline } from '@/domain/player/timeline';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useSettings, useUpdateSettings } from '@/queries/settings';
 import { Divider } from '@/ui/Card';
 import { Column } from '@/ui/Flex';

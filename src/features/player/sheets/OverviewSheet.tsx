@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { usePlayerState, useWorkoutRunner } from '@/activeWorkout/useActiveWorkout';
@@ -8,6 +7,7 @@ import { intensityColors } from '@/components/intensityColors';
 import { findSegment, getTimeline } from '@/domain/player/timeline';
 import type { Segment } from '@/domain/template/segment';
 import { joinDetails } from '@/i18n/joinDetails';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Button } from '@/ui/Button';
 import { Divider } from '@/ui/Card';
 import { Dot } from '@/ui/Dot';

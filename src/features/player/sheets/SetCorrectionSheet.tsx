@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePlayerState, useWorkoutRunner } from '@/activeWorkout/useActiveWorkout';
 import { canAdjustTarget, findCorrectableSet } from '@/domain/player/adjustments';
 import { templateLimits } from '@/domain/template/limits';
 import { convertToKg, formatWeightValue, weightRanges } from '@/domain/units/weight';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useSettings } from '@/queries/settings';
 
 import { AdjustmentControl, AdjustmentSheet } from './AdjustmentSheet';

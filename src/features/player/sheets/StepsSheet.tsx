@@ -1,10 +1,10 @@
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useWorkoutRunner } from '@/activeWorkout/useActiveWorkout';
 import { ExerciseSteps } from '@/components/ExerciseSteps';
 import type { ExerciseId } from '@/domain/exercise/exercise';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
 

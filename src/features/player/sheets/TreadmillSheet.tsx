@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useWorkoutRunner } from '@/activeWorkout/useActiveWorkout';
 import { DistanceUnitToggle } from '@/components/DistanceUnitToggle';
 import { templateLimits } from '@/domain/template/limits';
 import { convertToKm } from '@/domain/units/distance';
 import { formatSpeedValue, speedRanges, speedUnitSymbols } from '@/domain/units/speed';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useSettings } from '@/queries/settings';
 
 import { AdjustmentControl, AdjustmentSheet } from './AdjustmentSheet';

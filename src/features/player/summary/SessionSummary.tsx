@@ -1,5 +1,4 @@
-import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { usePlayerState, useWorkoutRunner } from '@/activeWorkout/useActiveWorkout';
@@ -11,6 +10,7 @@ import { SessionStatistics } from '@/components/SessionStatistics';
 import type { SummaryInput } from '@/domain/player/playerState';
 import { isValidNote, sessionLimits } from '@/domain/session/limits';
 import type { Session } from '@/domain/session/session';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Button } from '@/ui/Button';
 import { FieldError } from '@/ui/FieldError';
 import { Row } from '@/ui/Flex';
@@ -23,11 +23,7 @@ import { SummaryHeader } from './SummaryHeader';
 import { TemplateUpdateCard } from './TemplateUpdateCard';
 
 /** Memoized, so that typing the note does not re-render up to 180 item rows. */
-const SessionResults = memo(function SessionResults({
-  session,
-}: {
-  session: Session;
-}): ReactElement {
+function SessionResults({ session }: { session: Session }): ReactElement {
   return (
     <>
       <SessionStatistics session={session} />
@@ -35,7 +31,7 @@ const SessionResults = memo(function SessionResults({
       <SessionItemList session={session} />
     </>
   );
-});
+}
 
 interface SessionSummaryProps {
   session: Session;

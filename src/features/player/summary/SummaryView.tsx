@@ -1,10 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePlayerController } from '@/activeWorkout/PlayerControllerProvider';
 import { usePlayerState } from '@/activeWorkout/useActiveWorkout';
 import { createSessionRecord } from '@/domain/player/sessionRecord';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Button } from '@/ui/Button';
 import { ConfirmationSheet } from '@/ui/ConfirmationSheet';
 import { Column } from '@/ui/Flex';

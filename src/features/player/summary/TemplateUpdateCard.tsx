@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useUnitFormatters } from '@/components/useUnitFormatters';
 import type { AdjustableTarget, PlayerState } from '@/domain/player/playerState';
 import { listTemplateChanges, type TemplateChange } from '@/domain/player/templateChanges';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useTemplate } from '@/queries/templates';
 import { ListCard } from '@/ui/Card';
 import { SwitchRow } from '@/ui/SwitchRow';

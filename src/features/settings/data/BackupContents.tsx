@@ -5,10 +5,10 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import Flag from 'lucide-react-native/icons/flag';
 import Settings from 'lucide-react-native/icons/settings';
-import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 
 import { countVisibleRecords, recordKinds, type RecordKind } from '@/domain/backup/backup';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useDateFormatters } from '@/i18n/useDateFormatters';
 import { ListCard } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
@@ -28,10 +28,7 @@ const iconsByKind: Record<RecordKind, LucideIcon> = {
 };
 
 /** Memoized, because its parent renders at every progress step. */
-export const BackupContents = memo(function BackupContents({
-  backup,
-  changes,
-}: BackupFile): ReactElement {
+export function BackupContents({ backup, changes }: BackupFile): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatters();
   const totalCounts = countVisibleRecords(backup);
@@ -70,4 +67,4 @@ export const BackupContents = memo(function BackupContents({
       </ListCard>
     </>
   );
-});
+}

@@ -2,8 +2,8 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FileX from 'lucide-react-native/icons/file-x';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { maxBackupMegabyteCount } from '@/serialization/backup/backupFormat';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useEraseAllData } from '@/queries/backup';
 import { useServices } from '@/services/ServicesContext';
 import { ListCard } from '@/ui/Card';

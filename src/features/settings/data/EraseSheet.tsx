@@ -1,7 +1,7 @@
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useSettings } from '@/queries/settings';
 import { useHasDelayElapsed } from '@/services/useHasDelayElapsed';
 import { Button } from '@/ui/Button';

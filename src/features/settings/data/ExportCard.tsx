@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Share from 'lucide-react-native/icons/share';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Button, type ButtonProps } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { FieldError } from '@/ui/FieldError';

@@ -1,8 +1,8 @@
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useExportCounts } from '@/queries/backup';
 import { NavigationBar } from '@/ui/NavigationBar';
 import { QueryContent } from '@/ui/QueryContent';

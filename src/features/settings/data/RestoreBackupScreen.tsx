@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Column } from '@/ui/Flex';
 import { NavigationBar } from '@/ui/NavigationBar';
 import { Screen } from '@/ui/Screen';

@@ -1,8 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { hasRecords } from '@/domain/backup/backup';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useRestoreBackup } from '@/queries/backup';
 import { useServices } from '@/services/ServicesContext';
 import { Button } from '@/ui/Button';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Card } from '@/ui/Card';
 import { Row } from '@/ui/Flex';
 import { ProgressBar } from '@/ui/ProgressBar';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { countVisibleRecords, type BackupRecords } from '@/domain/backup/backup';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { lightFormat } from 'date-fns/lightFormat';
-import { useTranslation } from 'react-i18next';
 
 import { getLocalDate } from '@/domain/plan/localDate';
 import { speedUnitSymbols } from '@/domain/units/speed';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useBulkReads, useRecordBackupTime } from '@/queries/backup';
 import { useSettings } from '@/queries/settings';
 import { maxBackupByteCount, maxBackupMegabyteCount } from '@/serialization/backup/backupFormat';

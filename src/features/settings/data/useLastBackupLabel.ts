@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { getLocalDate } from '@/domain/plan/localDate';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useDateFormatters } from '@/i18n/useDateFormatters';
 import { useSettings } from '@/queries/settings';
 import { useToday } from '@/services/useToday';

@@ -1,9 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useCallback, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type ReactElement } from 'react';
 
 import { exerciseIds, type ExerciseId } from '@/domain/exercise/exercise';
 import { templateLimits } from '@/domain/template/limits';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
@@ -21,14 +21,12 @@ function ExercisePicker({ maxCount, onConfirm, onClose }: ExercisePickerProps): 
   const [selectedIds, setSelectedIds] = useState<ExerciseId[]>([]);
   const selectedCount = selectedIds.length;
 
-  const toggleExercise = useCallback(
-    (exerciseId: ExerciseId) =>
-      setSelectedIds((ids) => {
-        if (ids.includes(exerciseId)) return ids.filter((id) => id !== exerciseId);
-        return ids.length < maxCount ? [...ids, exerciseId] : ids;
-      }),
-    [maxCount],
-  );
+  function toggleExercise(exerciseId: ExerciseId): void {
+    setSelectedIds((ids) => {
+      if (ids.includes(exerciseId)) return ids.filter((id) => id !== exerciseId);
+      return ids.length < maxCount ? [...ids, exerciseId] : ids;
+    });
+  }
 
   function getLimitText(): string | undefined {
     if (maxCount >= exerciseIds.length) return undefined;
@@ -69,7 +67,7 @@ interface AddExercisesButtonProps {
   onAdd: (exerciseIds: ExerciseId[]) => void;
 }
 
-export const AddExercisesButton = memo(function AddExercisesButton({
+export function AddExercisesButton({
   exerciseCount,
   onAdd,
 }: AddExercisesButtonProps): ReactElement {
@@ -99,4 +97,4 @@ export const AddExercisesButton = memo(function AddExercisesButton({
       )}
     </>
   );
-});
+}

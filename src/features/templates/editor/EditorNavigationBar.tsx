@@ -1,7 +1,7 @@
-import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 
 import type { TemplateType } from '@/domain/template/template';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Button } from '@/ui/Button';
 import { NavigationBar } from '@/ui/NavigationBar';
 
@@ -11,7 +11,7 @@ interface EditorNavigationBarProps {
   onSave: () => void;
 }
 
-export const EditorNavigationBar = memo(function EditorNavigationBar({
+export function EditorNavigationBar({
   type,
   canSave,
   onSave,
@@ -26,4 +26,4 @@ export const EditorNavigationBar = memo(function EditorNavigationBar({
       }
     />
   );
-});
+}

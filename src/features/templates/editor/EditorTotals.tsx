@@ -1,5 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useUnitFormatters } from '@/components/useUnitFormatters';
@@ -10,6 +9,8 @@ import type { TemplateDefinition } from '@/domain/template/template';
 import { formatDuration, roundToMinutes } from '@/domain/units/duration';
 import { sumBy } from '@/domain/units/numbers';
 import { joinDetails } from '@/i18n/joinDetails';
+import { useTranslation } from '@/i18n/TranslationProvider';
+import { DeferredMount } from '@/ui/DeferredMount';
 import { FieldError } from '@/ui/FieldError';
 import { Column, Row } from '@/ui/Flex';
 import { Statistic } from '@/ui/Statistic';
@@ -26,8 +27,6 @@ export function EditorTotals({ definition, errorMessage }: EditorTotalsProps): R
   const { t } = useTranslation();
   const { formatDistance } = useUnitFormatters();
   const segments = definition === null ? [] : compileTimeline(definition);
-  // A typed digit is shown before the profile's bars are redrawn.
-  const profileSegments = useDeferredValue(segments);
   const { durationSec, isApproximate, distanceKm } = getTimelineTotals(segments);
   const setCount =
     definition?.type === 'strength' ? sumBy(definition.items, (item) => item.setCount) : 0;
@@ -48,7 +47,9 @@ export function EditorTotals({ definition, errorMessage }: EditorTotalsProps): R
       </Column>
       <Column flex={1}>
         {errorMessage === undefined ? (
-          <WorkoutProfile segments={profileSegments} height={48} maxBarCount={40} />
+          <DeferredMount>
+            <WorkoutProfile segments={segments} height={48} maxBarCount={40} />
+          </DeferredMount>
         ) : (
           <FieldError message={errorMessage} />
         )}

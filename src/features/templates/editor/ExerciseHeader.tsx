@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { ExerciseThumbnail } from '@/components/ExerciseDemo';
 import { getExercise } from '@/domain/exercise/catalog';
 import type { ExerciseId } from '@/domain/exercise/exercise';
-import { useLanguage } from '@/i18n/useLanguage';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Column, Row } from '@/ui/Flex';
 import { Text } from '@/ui/Text';
 
@@ -20,7 +20,7 @@ export const ExerciseHeader = memo(function ExerciseHeader({
   exerciseId,
   onOpenMenu,
 }: ExerciseHeaderProps): ReactElement {
-  const name = getExercise(exerciseId).name[useLanguage()];
+  const name = getExercise(exerciseId).name[useTranslation().language];
   return (
     <Row>
       <Row gap="md" flex={1}>

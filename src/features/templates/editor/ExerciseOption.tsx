@@ -1,11 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ExerciseDemo } from '@/components/ExerciseDemo';
 import type { Exercise, ExerciseId } from '@/domain/exercise/exercise';
 import { joinDetails } from '@/i18n/joinDetails';
-import { useLanguage } from '@/i18n/useLanguage';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Column } from '@/ui/Flex';
 import { Text } from '@/ui/Text';
 import { createThemedStyles } from '@/ui/theme';
@@ -27,8 +26,8 @@ export const ExerciseOption = memo(function ExerciseOption({
   onPress,
 }: ExerciseOptionProps): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
-  const name = exercise.name[useLanguage()];
+  const { t, language } = useTranslation();
+  const name = exercise.name[language];
   const details = joinDetails(
     exercise.muscles.map((muscle) => t(`exercises.muscles.${muscle}`)).join(', '),
     exercise.equipment === 'none' ? null : t(`workout.equipment.${exercise.equipment}`),

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { exercises } from '@/domain/exercise/catalog';
@@ -9,6 +8,7 @@ import {
   type Exercise,
   type ExerciseId,
 } from '@/domain/exercise/exercise';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
 import { VirtualList } from '@/ui/VirtualList';

@@ -1,10 +1,10 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Row } from '@/ui/Flex';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
@@ -17,11 +17,7 @@ interface ItemControlsProps {
 }
 
 /** The menu button and the drag handle of a card in a `SortableList`. */
-export const ItemControls = memo(function ItemControls({
-  itemKey,
-  name,
-  onOpenMenu,
-}: ItemControlsProps): ReactElement {
+export function ItemControls({ itemKey, name, onOpenMenu }: ItemControlsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Row style={styles.controls}>
@@ -43,7 +39,7 @@ export const ItemControls = memo(function ItemControls({
       </Sortable.Handle>
     </Row>
   );
-});
+}
 
 const styles = StyleSheet.create({
   // Aligns the handle's icon, rather than its touch target, with the card's content.

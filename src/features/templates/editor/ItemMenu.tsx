@@ -3,8 +3,8 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { ActionSheet, type SheetAction } from '@/ui/ActionSheet';
 
 import { showRemovalToast } from './showRemovalToast';

@@ -1,7 +1,7 @@
-import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 
 import { templateLimits } from '@/domain/template/limits';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { TextField } from '@/ui/TextField';
 
 import type { FormValues, SetField } from '../form/formValues';
@@ -12,11 +12,7 @@ interface NameFieldProps {
   setField: SetField<FormValues>;
 }
 
-export const NameField = memo(function NameField({
-  initialName,
-  isInvalid,
-  setField,
-}: NameFieldProps): ReactElement {
+export function NameField({ initialName, isInvalid, setField }: NameFieldProps): ReactElement {
   const { t } = useTranslation();
   return (
     <TextField
@@ -28,4 +24,4 @@ export const NameField = memo(function NameField({
       }
     />
   );
-});
+}

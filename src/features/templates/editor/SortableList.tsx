@@ -1,9 +1,10 @@
-import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
 import { spacing } from '@/ui/tokens';
+import { useMountedItems } from '@/ui/useMountedItems';
 
 import { DragOutline } from './DragOutline';
 import { moveItem, type KeyedItem, type UpdateItems } from '../form/keyedItems';
@@ -11,18 +12,6 @@ import { moveItem, type KeyedItem, type UpdateItems } from '../form/keyedItems';
 export type EditorScrollRef = AnimatedRef<KeyboardAwareScrollViewRef>;
 
 const mountBatchSize = 2;
-
-/** Mounts one batch per frame, so that a list of 30 cards opens as fast as a short one. */
-function useMountedCount(itemCount: number): number {
-  const [mountedCount, setMountedCount] = useState(mountBatchSize);
-  useEffect(() => {
-    // Staying ahead of itemCount keeps the last item mounted when another is inserted before it.
-    if (mountedCount > itemCount) return undefined;
-    const frameId = requestAnimationFrame(() => setMountedCount(mountedCount + mountBatchSize));
-    return () => cancelAnimationFrame(frameId);
-  }, [itemCount, mountedCount]);
-  return mountedCount;
-}
 
 // Sortable.Grid applies new data in an effect. A controlled input would receive its text one
 // render late and lose the caret position, so the grid gets only keys and the cells read a context.
@@ -56,7 +45,7 @@ export function SortableList<Item extends KeyedItem>({
   updateItems,
   scrollRef,
 }: SortableListProps<Item>): ReactElement | null {
-  const mountedItems = items.slice(0, useMountedCount(items.length));
+  const mountedItems = useMountedItems(items, mountBatchSize);
   if (mountedItems.length === 0) return null;
   const elements = new Map(mountedItems.map((item, index) => [item.key, renderItem(item, index)]));
   return (

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import type { TemplateDefinition } from '@/domain/template/template';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useCreateTemplate, useUpdateTemplate } from '@/queries/templates';
 import { showToast } from '@/ui/toast';
 

@@ -14,8 +14,12 @@ export function createItemKey(): string {
 }
 
 /** The other items keep their identity, so that their memoized components do not render. */
-export function replaceItem<Item extends KeyedItem>(items: Item[], changedItem: Item): Item[] {
-  return items.map((item) => (item.key === changedItem.key ? changedItem : item));
+export function patchItem<Item extends KeyedItem>(
+  items: Item[],
+  key: string,
+  changes: Partial<NoInfer<Item>>,
+): Item[] {
+  return items.map((item) => (item.key === key ? { ...item, ...changes } : item));
 }
 
 export function moveItem<Item>(items: Item[], fromIndex: number, toIndex: number): Item[] {

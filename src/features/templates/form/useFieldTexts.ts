@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import type { TemplateType } from '@/domain/template/template';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useSettings } from '@/queries/settings';
 
 import { fieldNames, getFieldTitle, getRangeMessage, type FieldName } from './fieldTexts';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useUpcomingEntryCount } from '@/queries/templates';
 import { useToday } from '@/services/useToday';
 import { ConfirmationSheet } from '@/ui/ConfirmationSheet';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { ProfileIllustration } from '@/components/ProfileIllustration';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { ScreenScrollView } from '@/ui/Screen';

@@ -3,12 +3,12 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ProgramGroup } from '@/components/useTemplateGroups';
 import { isProgramActive } from '@/domain/program/programProgress';
 import { joinDetails } from '@/i18n/joinDetails';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useProgramProgress } from '@/queries/programs';
 import { Button } from '@/ui/Button';
 import { TouchableCard } from '@/ui/Card';

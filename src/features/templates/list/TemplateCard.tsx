@@ -1,12 +1,12 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Play from 'lucide-react-native/icons/play';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TemplateOverview } from '@/components/TemplateOverview';
 import { useTemplateSummary } from '@/components/useTemplateSummary';
 import type { Template } from '@/domain/template/template';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { TouchableCard } from '@/ui/Card';
 import { IconButton } from '@/ui/IconButton';
 import { minTouchSize, spacing } from '@/ui/tokens';

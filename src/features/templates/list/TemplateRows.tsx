@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTemplateGroups, type ProgramGroup } from '@/components/useTemplateGroups';
@@ -25,7 +25,7 @@ interface TemplateRowsProps {
 }
 
 /** The user's own templates, then one row per program that expands to the program's templates. */
-export const TemplateRows = memo(function TemplateRows({
+export function TemplateRows({
   templates,
   onDeleteGroup,
   ...cardHandlers
@@ -66,7 +66,7 @@ export const TemplateRows = memo(function TemplateRows({
       contentContainerStyle={styles.content}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: screenMargin },

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import FileInput from 'lucide-react-native/icons/file-input';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TemplateTypeTile } from '@/components/TemplateTypeTile';
 import { createDefaultDefinition } from '@/domain/template/defaults';
 import { templateTypes, type TemplateType } from '@/domain/template/template';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useTemplates } from '@/queries/templates';
 import { Divider } from '@/ui/Card';
 import { Column } from '@/ui/Flex';

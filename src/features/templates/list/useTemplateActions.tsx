@@ -3,11 +3,11 @@ import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
-import { useCallback, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type ReactElement } from 'react';
 
 import { useStartWorkout } from '@/activeWorkout/useStartWorkout';
 import type { Template } from '@/domain/template/template';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useCreateTemplate, useDeleteTemplates } from '@/queries/templates';
 import { ActionSheet, type SheetAction } from '@/ui/ActionSheet';
 import { showToast } from '@/ui/toast';
@@ -33,16 +33,13 @@ export function useTemplateActions(templates: readonly Template[]): TemplateActi
   const [menuTemplate, setMenuTemplate] = useState<Template | null>(null);
   const [deletionTarget, setDeletionTarget] = useState<DeletionTarget | null>(null);
 
-  const editTemplate = useCallback(
-    ({ id, definition }: Template) =>
-      navigation.navigate('TemplateEditor', { templateId: id, initialDefinition: definition }),
-    [navigation],
-  );
+  function editTemplate({ id, definition }: Template): void {
+    navigation.navigate('TemplateEditor', { templateId: id, initialDefinition: definition });
+  }
 
-  const startTemplate = useCallback(
-    ({ id, definition }: Template) => startWorkout({ definition, templateId: id }),
-    [startWorkout],
-  );
+  function startTemplate({ id, definition }: Template): void {
+    startWorkout({ definition, templateId: id });
+  }
 
   function duplicateTemplate({ definition }: Template): void {
     const name = createUniqueName(templates, definition.name, ` ${t('templates.copySuffix')}`);

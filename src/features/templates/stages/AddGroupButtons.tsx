@@ -1,12 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { defaultRepeatCount } from '@/domain/template/defaults';
 import { templateLimits } from '@/domain/template/limits';
 import type { IntervalRole } from '@/domain/template/stage';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Flex';
 import { Text } from '@/ui/Text';
@@ -22,7 +22,7 @@ interface AddGroupButtonsProps {
   updateGroups: UpdateItems<GroupValues>;
 }
 
-export const AddGroupButtons = memo(function AddGroupButtons({
+export function AddGroupButtons({
   type,
   canAdd,
   updateGroups,
@@ -59,6 +59,6 @@ export const AddGroupButtons = memo(function AddGroupButtons({
       )}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: spacing.md } });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { efforts } from '@/domain/template/template';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { DurationField, FieldRow, NumberField } from '@/ui/NumberField';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Text } from '@/ui/Text';

@@ -1,13 +1,13 @@
-import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { DistanceUnitToggle } from '@/components/DistanceUnitToggle';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Column, Row } from '@/ui/Flex';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
 
-export const DistanceUnitRow = memo(function DistanceUnitRow(): ReactElement {
+export function DistanceUnitRow(): ReactElement {
   const { t } = useTranslation();
   return (
     <Row gap="md" style={styles.row}>
@@ -19,6 +19,6 @@ export const DistanceUnitRow = memo(function DistanceUnitRow(): ReactElement {
       <DistanceUnitToggle />
     </Row>
   );
-});
+}
 
 const styles = StyleSheet.create({ row: { paddingLeft: spacing.lg } });

@@ -1,7 +1,7 @@
-import { memo, useCallback, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Card } from '@/ui/Card';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { spacing } from '@/ui/tokens';
@@ -11,7 +11,7 @@ import { GroupInterval } from './GroupInterval';
 import { IntervalMenu } from './IntervalMenu';
 import type { GroupValues, IntervalValues, StagesValues } from '../form/formValues';
 import { getGroupTitle, getIntervalTitle } from '../form/groups';
-import { replaceItem, type UpdateItems } from '../form/keyedItems';
+import { patchItem, type UpdateItems } from '../form/keyedItems';
 
 interface GroupCardProps {
   type: StagesValues['type'];
@@ -34,18 +34,15 @@ export const GroupCard = memo(function GroupCard({
   const menuInterval = intervals.find(({ key }) => key === menuKey);
   const title = getGroupTitle(t, group, groupIndex);
 
-  const updateIntervals = useCallback<UpdateItems<IntervalValues>>(
-    (getIntervals) =>
-      updateGroups((groups) =>
-        groups.map((item) =>
-          item.key === groupKey ? { ...item, intervals: getIntervals(item.intervals) } : item,
-        ),
+  const updateIntervals: UpdateItems<IntervalValues> = (getIntervals) =>
+    updateGroups((groups) =>
+      groups.map((item) =>
+        item.key === groupKey ? { ...item, intervals: getIntervals(item.intervals) } : item,
       ),
-    [groupKey, updateGroups],
-  );
+    );
 
   function changeGroup(changes: Partial<GroupValues>): void {
-    updateGroups((groups) => replaceItem(groups, { ...group, ...changes }));
+    updateGroups((groups) => patchItem(groups, groupKey, changes));
   }
 
   return (

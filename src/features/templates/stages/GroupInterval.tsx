@@ -1,12 +1,12 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { IconButton } from '@/ui/IconButton';
 
 import { IntervalFields } from './IntervalFields';
 import type { IntervalValues } from '../form/formValues';
-import { replaceItem, type UpdateItems } from '../form/keyedItems';
+import { patchItem, type UpdateItems } from '../form/keyedItems';
 
 interface GroupIntervalProps {
   interval: IntervalValues;
@@ -32,7 +32,7 @@ export const GroupInterval = memo(function GroupInterval({
       title={title}
       label={label}
       onChange={(changedInterval) =>
-        updateIntervals((intervals) => replaceItem(intervals, changedInterval))
+        updateIntervals((intervals) => patchItem(intervals, interval.key, changedInterval))
       }
       action={
         <IconButton

@@ -3,15 +3,15 @@ import Equal from 'lucide-react-native/icons/equal';
 import Flame from 'lucide-react-native/icons/flame';
 import Wind from 'lucide-react-native/icons/wind';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { templateLimits } from '@/domain/template/limits';
 import { intervalRoles, type IntervalRole } from '@/domain/template/stage';
+import { useTranslation } from '@/i18n/TranslationProvider';
 
 import { ItemMenu } from '../editor/ItemMenu';
 import type { IntervalValues } from '../form/formValues';
 import { getIntervalTitle } from '../form/groups';
-import { replaceItem, type UpdateItems } from '../form/keyedItems';
+import { patchItem, type UpdateItems } from '../form/keyedItems';
 
 const iconsByRole: Record<IntervalRole, LucideIcon> = {
   work: Flame,
@@ -42,7 +42,7 @@ export function IntervalMenu({
     .map((role) => ({
       title: t(`templates.stages.changeRole.${role}`),
       icon: iconsByRole[role],
-      onPress: () => updateIntervals((items) => replaceItem(items, { ...interval, role })),
+      onPress: () => updateIntervals((items) => patchItem(items, interval.key, { role })),
     }));
   return (
     <ItemMenu

@@ -1,8 +1,8 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
-import { useCallback, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type ReactElement } from 'react';
 
 import { templateLimits } from '@/domain/template/limits';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import type { SheetAction } from '@/ui/ActionSheet';
 
 import { AddGroupButtons } from './AddGroupButtons';
@@ -15,7 +15,7 @@ import { SortableList } from '../editor/SortableList';
 import { createDefaultIntervalValues } from '../form/createFormValues';
 import type { GroupValues, StagesValues } from '../form/formValues';
 import { getGroupTitle } from '../form/groups';
-import { replaceItem, type UpdateItems } from '../form/keyedItems';
+import { patchItem, type UpdateItems } from '../form/keyedItems';
 
 /** The editor of both running and cycling. */
 export function StagesFields({
@@ -31,15 +31,12 @@ export function StagesFields({
   const canAdd = groups.length < maxGroupCount;
   const outerStageProps = { type, canAdd, setField };
 
-  const updateGroups = useCallback<UpdateItems<GroupValues>>(
-    (getGroups) => setField('groups', getGroups),
-    [setField],
-  );
+  const updateGroups: UpdateItems<GroupValues> = (getGroups) => setField('groups', getGroups);
 
   function addInterval(group: GroupValues): void {
     const role = group.intervals.at(-1)?.role === 'recovery' ? 'work' : 'recovery';
     const intervals = [...group.intervals, createDefaultIntervalValues(type, role)];
-    updateGroups((currentGroups) => replaceItem(currentGroups, { ...group, intervals }));
+    updateGroups((currentGroups) => patchItem(currentGroups, group.key, { intervals }));
   }
 
   function getLeadingActions(group: GroupValues): SheetAction[] {

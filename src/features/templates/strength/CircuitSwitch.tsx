@@ -1,6 +1,6 @@
-import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { ListCard } from '@/ui/Card';
 import { SwitchRow } from '@/ui/SwitchRow';
 
@@ -11,10 +11,7 @@ interface CircuitSwitchProps {
   setField: SetField<StrengthValues>;
 }
 
-export const CircuitSwitch = memo(function CircuitSwitch({
-  isCircuit,
-  setField,
-}: CircuitSwitchProps): ReactElement {
+export function CircuitSwitch({ isCircuit, setField }: CircuitSwitchProps): ReactElement {
   const { t } = useTranslation();
   return (
     <ListCard>
@@ -26,4 +23,4 @@ export const CircuitSwitch = memo(function CircuitSwitch({
       />
     </ListCard>
   );
-});
+}

@@ -1,12 +1,11 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import { useCallback, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type ReactElement } from 'react';
 
 import { getExercise } from '@/domain/exercise/catalog';
 import type { ExerciseId } from '@/domain/exercise/exercise';
 import { templateLimits } from '@/domain/template/limits';
-import { useLanguage } from '@/i18n/useLanguage';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import type { SheetAction } from '@/ui/ActionSheet';
 import { Sheet } from '@/ui/Sheet';
 
@@ -19,31 +18,26 @@ import { ItemMenu } from '../editor/ItemMenu';
 import { SortableList } from '../editor/SortableList';
 import { createDefaultItemValues } from '../form/createFormValues';
 import type { StrengthItemValues, StrengthValues } from '../form/formValues';
-import { replaceItem, type UpdateItems } from '../form/keyedItems';
+import { patchItem, type UpdateItems } from '../form/keyedItems';
 
 export function StrengthFields({
   values: { items, isCircuit },
   setField,
   scrollRef,
 }: EditorFieldsProps<StrengthValues>): ReactElement {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
   const [menuKey, setMenuKey] = useState<string | null>(null);
   const [itemToChange, setItemToChange] = useState<StrengthItemValues | null>(null);
   const menuItem = items.find(({ key }) => key === menuKey);
 
-  const updateItems = useCallback<UpdateItems<StrengthItemValues>>(
-    (getItems) => setField('items', getItems),
-    [setField],
-  );
-  const addExercises = useCallback(
-    (exerciseIds: ExerciseId[]) =>
-      updateItems((currentItems) => [...currentItems, ...exerciseIds.map(createDefaultItemValues)]),
-    [updateItems],
-  );
+  const updateItems: UpdateItems<StrengthItemValues> = (getItems) => setField('items', getItems);
 
-  function changeItem(changedItem: StrengthItemValues): void {
-    updateItems((currentItems) => replaceItem(currentItems, changedItem));
+  function addExercises(exerciseIds: ExerciseId[]): void {
+    updateItems((currentItems) => [...currentItems, ...exerciseIds.map(createDefaultItemValues)]);
+  }
+
+  function changeItem(key: string, changes: Partial<StrengthItemValues>): void {
+    updateItems((currentItems) => patchItem(currentItems, key, changes));
   }
 
   // A weight that suits one exercise can be unsafe in another, so it is not carried over.
@@ -52,7 +46,7 @@ export function StrengthFields({
     if (exerciseId === item.exerciseId) return;
     const { weightKg } = createDefaultItemValues(exerciseId);
     const mode = getExercise(exerciseId).isHold ? 'time' : item.mode;
-    changeItem({ ...item, exerciseId, mode, weightKg });
+    changeItem(item.key, { exerciseId, mode, weightKg });
   }
 
   function getLeadingActions(item: StrengthItemValues): SheetAction[] {
@@ -65,7 +59,7 @@ export function StrengthFields({
       item.weightKg === null && {
         title: t('templates.strength.addWeight'),
         icon: Dumbbell,
-        onPress: () => changeItem({ ...item, weightKg: '' }),
+        onPress: () => changeItem(item.key, { weightKg: '' }),
       },
     ].filter((action) => action !== false);
   }

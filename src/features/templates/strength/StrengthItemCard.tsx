@@ -1,9 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getExercise } from '@/domain/exercise/catalog';
 import type { ExerciseMode } from '@/domain/exercise/exercise';
-import { useLanguage } from '@/i18n/useLanguage';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useSettings } from '@/queries/settings';
 import { Card } from '@/ui/Card';
 import { FieldRow, NumberField } from '@/ui/NumberField';
@@ -14,7 +13,7 @@ import { ExerciseHeader } from '../editor/ExerciseHeader';
 import { FieldErrors } from '../editor/FieldErrors';
 import type { StrengthItemValues } from '../form/formValues';
 import { formatWeightInput } from '../form/inputs';
-import { replaceItem, type UpdateItems } from '../form/keyedItems';
+import { patchItem, type UpdateItems } from '../form/keyedItems';
 import { parseStrengthItem } from '../form/parseFormValues';
 import { useFieldTexts } from '../form/useFieldTexts';
 
@@ -31,15 +30,15 @@ export const StrengthItemCard = memo(function StrengthItemCard({
   updateItems,
   onOpenMenu,
 }: StrengthItemCardProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const { weightUnit } = useSettings();
-  const name = getExercise(item.exerciseId).name[useLanguage()];
+  const name = getExercise(item.exerciseId).name[language];
   const parsedItem = parseStrengthItem(item, weightUnit);
   const { getFieldProps, errorMessages } = useFieldTexts('strength', parsedItem, name);
   const amountName = item.mode === 'reps' ? 'repCount' : 'durationSec';
 
   function changeItem(changes: Partial<StrengthItemValues>): void {
-    updateItems((items) => replaceItem(items, { ...item, ...changes }));
+    updateItems((items) => patchItem(items, item.key, changes));
   }
 
   return (

@@ -1,11 +1,10 @@
-import { memo, useCallback, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getExercise } from '@/domain/exercise/catalog';
 import type { ExerciseId } from '@/domain/exercise/exercise';
 import { templateLimits } from '@/domain/template/limits';
-import { useLanguage } from '@/i18n/useLanguage';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Card } from '@/ui/Card';
 import { Column } from '@/ui/Flex';
 import { SectionHeader } from '@/ui/SectionHeader';
@@ -25,20 +24,17 @@ interface TabataExercisesProps extends Omit<EditorFieldsProps<TabataValues>, 'va
   exercises: ExerciseValues[];
 }
 
-export const TabataExercises = memo(function TabataExercises({
+export function TabataExercises({
   exercises,
   setField,
   scrollRef,
 }: TabataExercisesProps): ReactElement {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, language } = useTranslation();
   const [menuKey, setMenuKey] = useState<string | null>(null);
   const menuItem = exercises.find(({ key }) => key === menuKey);
 
-  const updateExercises = useCallback<UpdateItems<ExerciseValues>>(
-    (getExercises) => setField('exercises', getExercises),
-    [setField],
-  );
+  const updateExercises: UpdateItems<ExerciseValues> = (getExercises) =>
+    setField('exercises', getExercises);
 
   function addExercises(exerciseIds: ExerciseId[]): void {
     updateExercises((items) => [...items, ...exerciseIds.map(createExerciseValues)]);
@@ -75,6 +71,6 @@ export const TabataExercises = memo(function TabataExercises({
       )}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({ card: { paddingVertical: spacing.md } });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Card } from '@/ui/Card';
 import { Column } from '@/ui/Flex';
 import { FieldRow, NumberField } from '@/ui/NumberField';

@@ -1,7 +1,7 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useSettings } from '@/queries/settings';
 import type { ZwoProblem } from '@/serialization/zwo/zwoError';
 import { Button } from '@/ui/Button';

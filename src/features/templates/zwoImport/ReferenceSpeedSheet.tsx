@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { DistanceUnitToggle } from '@/components/DistanceUnitToggle';
@@ -8,6 +7,7 @@ import { useUnitFormatters } from '@/components/useUnitFormatters';
 import type { RunningDefinition } from '@/domain/template/template';
 import { speedUnitSymbols } from '@/domain/units/speed';
 import { joinDetails } from '@/i18n/joinDetails';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { useSettings } from '@/queries/settings';
 import { getReferenceRace } from '@/serialization/zwo/createRunningDefinition';
 import { lengthUnits, type ZwoWorkout } from '@/serialization/zwo/zwoWorkout';

@@ -1,10 +1,10 @@
 import { useFormik } from 'formik';
-import { useTranslation } from 'react-i18next';
 
 import type { RunningDefinition } from '@/domain/template/template';
 import type { DistanceUnit } from '@/domain/units/distance';
 import { formatSpeedInput, parseSpeedInput, type SpeedInput } from '@/domain/units/speedInput';
 import { formatSpeedRangeError } from '@/i18n/formatSpeedRangeError';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { createRunningDefinition } from '@/serialization/zwo/createRunningDefinition';
 import type { LengthUnit, ZwoWorkout } from '@/serialization/zwo/zwoWorkout';
 

@@ -1,5 +1,4 @@
 import { Fragment, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { intensityColors } from '@/components/intensityColors';
 import { useUnitFormatters } from '@/components/useUnitFormatters';
@@ -10,6 +9,7 @@ import type { CyclingDefinition, RunningDefinition } from '@/domain/template/tem
 import { formatDuration } from '@/domain/units/duration';
 import { sumBy } from '@/domain/units/numbers';
 import { joinDetails } from '@/i18n/joinDetails';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Dot } from '@/ui/Dot';
 
 import { RepeatGroup, StructureRow } from './StructureRow';

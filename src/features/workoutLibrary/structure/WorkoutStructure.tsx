@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ExerciseThumbnail } from '@/components/ExerciseDemo';
 import { getExercise } from '@/domain/exercise/catalog';
@@ -11,7 +10,7 @@ import type {
 } from '@/domain/template/template';
 import { formatDuration } from '@/domain/units/duration';
 import { joinDetails } from '@/i18n/joinDetails';
-import { useLanguage } from '@/i18n/useLanguage';
+import { useTranslation } from '@/i18n/TranslationProvider';
 import { Dot } from '@/ui/Dot';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
@@ -32,7 +31,7 @@ interface ExerciseRowProps {
 }
 
 function ExerciseRow({ exerciseId, subtitle, figure, onPress }: ExerciseRowProps): ReactElement {
-  const name = getExercise(exerciseId).name[useLanguage()];
+  const name = getExercise(exerciseId).name[useTranslation().language];
   return (
     <Touchable
       label={name}
