@@ -5,6 +5,17 @@ const koreanAppName = '실내 운동 플래너';
 const darkBackground = '#0B0D11';
 const lightBackground = '#F4F5F7';
 
+// Android names a font after its file, and iOS uses its PostScript name.
+const textFontPaths = ['Regular', 'SemiBold', 'Bold'].map(
+  (weight) => `./node_modules/pretendard/dist/public/static/Pretendard-${weight}.otf`,
+);
+const figureFontPath =
+  './node_modules/@expo-google-fonts/barlow-condensed/600SemiBold/BarlowCondensed_600SemiBold.ttf';
+const androidFigureFont = {
+  fontFamily: 'BarlowCondensed-SemiBold',
+  fontDefinitions: [{ path: figureFontPath, weight: 600 }],
+};
+
 const config: ExpoConfig = {
   name: 'Indoor Workout Planner',
   slug: 'indoor-workout-planner',
@@ -38,6 +49,7 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
+  experiments: { reactCompiler: true },
   plugins: [
     [
       'expo-audio',
@@ -45,6 +57,14 @@ const config: ExpoConfig = {
     ],
     // Without the UIScene life cycle, a build made with Xcode 27 crashes at launch on iOS 27.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-font',
+      {
+        fonts: textFontPaths,
+        ios: { fonts: [figureFontPath] },
+        android: { fonts: [androidFigureFont] },
+      },
+    ],
     ['expo-localization', { supportedLocales: ['en', 'ko'] }],
     [
       'expo-splash-screen',

@@ -1,5 +1,10 @@
 declare module '*.css';
 
+declare module '*.otf' {
+  const url: string;
+  export default url;
+}
+
 declare module '*.wasm' {
   const url: string;
   export default url;

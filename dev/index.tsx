@@ -13,6 +13,7 @@ import {
 import { App } from '@/App';
 
 import { createBrowserServices } from './createBrowserServices';
+import { loadFonts } from './loadFonts';
 
 const services = createBrowserServices(new URLSearchParams(location.search).get('scenario'));
 
@@ -36,4 +37,5 @@ function Preview(): ReactElement {
   );
 }
 
+void loadFonts();
 registerRootComponent(Preview);

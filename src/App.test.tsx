@@ -29,6 +29,19 @@ test('keeps the splash screen until the first screen has rendered', async () => 
   expect(services.hideSplashScreen).toHaveNthReturnedWith(1, true);
 });
 
+test('Coach home waits for no read after the splash screen', async () => {
+  const { services } = await createTestDatabase();
+  const connection = await services.sqlite.openConnection();
+  services.sqlite.openConnection = async () => connection;
+  services.hideSplashScreen.mockImplementation(() => {
+    connection.execute = () => new Promise(() => undefined);
+  });
+
+  await renderAppWithServices(services);
+
+  expect(screen.getByRole('button', { name: 'Start Classic Tabata' })).toBeOnTheScreen();
+});
+
 test('uses the device language by default', async () => {
   await renderApp({ language: 'ko' });
   await openTab('운동');

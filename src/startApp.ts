@@ -5,10 +5,11 @@ import { createPlayerController, type PlayerController } from '@/activeWorkout/p
 import { findActiveWorkout } from '@/database/activeWorkoutRepository';
 import type { Database } from '@/database/database';
 import { openDatabase } from '@/database/openDatabase';
+import { getLocalDate } from '@/domain/plan/localDate';
+import { prefetchCoachOverview } from '@/queries/coach';
 import { createQueryClient } from '@/queries/createQueryClient';
 import { fetchSettings } from '@/queries/settings';
 import type { Services } from '@/services/services';
-import { loadFonts } from '@/ui/loadFonts';
 import { showToast } from '@/ui/toast';
 
 /** The objects that exist once the app has started. */
@@ -18,7 +19,7 @@ export interface AppRuntime {
   playerController: PlayerController;
 }
 
-async function createRuntime(services: Services, i18n: I18n): Promise<AppRuntime> {
+export async function startApp(services: Services, i18n: I18n): Promise<AppRuntime> {
   const database = await openDatabase(services.sqlite);
   const queryClient = createQueryClient(() =>
     showToast(i18n.t('common.writeFailed'), { tone: 'error' }),
@@ -27,6 +28,7 @@ async function createRuntime(services: Services, i18n: I18n): Promise<AppRuntime
   await i18n.changeLanguage(settings.appLanguage);
   // Starts the speech engine, which on Android can take longer than the first cue may be late.
   if (settings.isVoiceEnabled) void services.speech.getVoiceAvailability(settings.voiceLanguage);
+  await prefetchCoachOverview(queryClient, database, getLocalDate(services.clock.getNowMs()));
   const playerController = createPlayerController({
     services,
     database,
@@ -35,11 +37,4 @@ async function createRuntime(services: Services, i18n: I18n): Promise<AppRuntime
     onWarning: (warning) => showToast(i18n.t(`player.warnings.${warning}`), { tone: 'info' }),
   });
   return { database, queryClient, playerController };
-}
-
-export async function startApp(services: Services, i18n: I18n): Promise<AppRuntime> {
-  const runtimePromise = createRuntime(services, i18n);
-  // The error screen needs the fonts too, and a font that fails to load must not block the app.
-  await Promise.allSettled([runtimePromise, loadFonts()]);
-  return runtimePromise;
 }

@@ -72,7 +72,7 @@ export const maxContentWidth = 640;
 export const maxFontScale = 2;
 export const motionDurationMs = 220;
 
-/** One family per weight, because Android ignores `fontWeight` for asset fonts. */
+/** The fonts' PostScript names. Android ignores `fontWeight` for asset fonts, so each is a family. */
 export const fontFamilies = {
   regular: 'Pretendard-Regular',
   semiBold: 'Pretendard-SemiBold',

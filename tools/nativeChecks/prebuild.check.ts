@@ -1,10 +1,12 @@
 import { AndroidConfig } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
+
+import { fontFamilies } from '@/ui/tokens';
 
 const projectDirectory = mkdtempSync(path.join(tmpdir(), 'prebuild-'));
 const mainManifestPath = 'android/app/src/main/AndroidManifest.xml';
@@ -83,6 +85,31 @@ test('iOS declares no background mode', () => {
 
 test('iOS adopts the UIScene life cycle', () => {
   assert.match(readGeneratedFile(infoPlistPath), /UIApplicationSceneManifest/);
+});
+
+test('Android embeds a font for each family of the design tokens', () => {
+  const assetFamilies = readdirSync(
+    path.join(projectDirectory, 'android/app/src/main/assets/fonts'),
+  ).map((fileName) => path.parse(fileName).name);
+  const applicationSource = readFileSync(
+    AndroidConfig.Paths.getProjectFilePath(projectDirectory, 'MainApplication'),
+    'utf8',
+  );
+  const resourceFamilies = applicationSource.match(/(?<=addCustomFont\(this, ")[^"]+/g) ?? [];
+
+  assert.deepEqual(
+    [...assetFamilies, ...resourceFamilies].sort(),
+    Object.values(fontFamilies).sort(),
+  );
+});
+
+test('iOS embeds the four fonts', () => {
+  assert.deepEqual(readGeneratedFile(infoPlistPath).match(/[\w-]+\.[ot]tf/g), [
+    'Pretendard-Regular.otf',
+    'Pretendard-SemiBold.otf',
+    'Pretendard-Bold.otf',
+    'BarlowCondensed_600SemiBold.ttf',
+  ]);
 });
 
 for (const stringsPath of [

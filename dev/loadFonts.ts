@@ -4,8 +4,9 @@ import pretendardBold from 'pretendard/dist/public/static/Pretendard-Bold.otf';
 import pretendardRegular from 'pretendard/dist/public/static/Pretendard-Regular.otf';
 import pretendardSemiBold from 'pretendard/dist/public/static/Pretendard-SemiBold.otf';
 
-import { fontFamilies } from './tokens';
+import { fontFamilies } from '@/ui/tokens';
 
+/** Stands in for the fonts that app.config.ts embeds in a phone build. */
 export function loadFonts(): Promise<void> {
   return loadAsync({
     [fontFamilies.regular]: pretendardRegular,
