@@ -19,6 +19,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // The preset's default window is 750 pt wide, with text at 200 %.
 Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
+// React Native provides these globals, but its Jest preset does not.
+globalThis.requestIdleCallback = (callback) => setTimeout(callback);
+globalThis.cancelIdleCallback = (callbackId) => clearTimeout(callbackId);
+
 // React Native's TextInput mock omits this method.
 TextInput.prototype.setSelection = jest.fn();
 
