@@ -10,10 +10,7 @@ const storageKey = 'database';
 
 async function openSqlJsDatabase(fileBytes?: Uint8Array): Promise<SqlJsDatabase> {
   const { Database } = await initSqlJs({ locateFile: () => wasmUrl });
-  const database = new Database(fileBytes);
-  // The launch benchmark excludes the wait for this, because a phone opens its file in place.
-  performance.mark('databaseLoaded');
-  return database;
+  return new Database(fileBytes);
 }
 
 /** `prepareConnection` runs once, and can seed the database or wrap the connection. */
@@ -61,8 +58,13 @@ function createPersistingConnection(database: SqlJsDatabase): SqlConnection {
 
 export function createPersistentSqlite(): SqliteService {
   return {
-    openConnection: async () =>
-      createPersistingConnection(await openSqlJsDatabase(await get<Uint8Array>(storageKey))),
+    async openConnection() {
+      const start = performance.now();
+      const database = await openSqlJsDatabase(await get<Uint8Array>(storageKey));
+      // The launch benchmark excludes this wait, because a phone opens its file in place.
+      performance.measure('databaseLoad', { start });
+      return createPersistingConnection(database);
+    },
     readDatabaseFile: async () => (await get<Uint8Array>(storageKey)) ?? new Uint8Array(),
   };
 }
