@@ -1,3 +1,5 @@
+import { act } from '@testing-library/react-native';
+
 import { renderApp } from '@test/support/renderApp';
 import { pressButton } from '@test/support/userActions';
 
@@ -14,10 +16,15 @@ function holdIdleCallbacks() {
   return pendingIds;
 }
 
+function waitForPreloading() {
+  return act(() => jest.advanceTimersByTimeAsync(1000));
+}
+
 test('preloading after launch schedules one module at a time', async () => {
   const pendingIds = holdIdleCallbacks();
 
   await renderApp();
+  await waitForPreloading();
 
   expect(pendingIds.size).toBe(1);
 });
@@ -25,8 +32,19 @@ test('preloading after launch schedules one module at a time', async () => {
 test('preloading stops when a workout starts', async () => {
   const pendingIds = holdIdleCallbacks();
   await renderApp();
+  await waitForPreloading();
 
   await pressButton('Start Classic Tabata');
+
+  expect(pendingIds.size).toBe(0);
+});
+
+test('preloading does not begin during a workout that starts right after launch', async () => {
+  const pendingIds = holdIdleCallbacks();
+  await renderApp();
+
+  await pressButton('Start Classic Tabata');
+  await waitForPreloading();
 
   expect(pendingIds.size).toBe(0);
 });

@@ -25,9 +25,12 @@ const moduleLoaders: readonly (() => unknown)[] = [
   () => Sortable,
 ];
 
+/** Lets the screen finish its transition and mount its deferred content. */
+const startDelayMs = 500;
+
 /** Runs one loader per idle period, so that a tap waits for at most one. Returns a cancel function. */
 function startPreloading(): () => void {
-  let callbackId: number;
+  let callbackId: number | null = null;
 
   function scheduleLoader(loaderIndex: number): void {
     const loadModule = moduleLoaders[loaderIndex];
@@ -38,8 +41,11 @@ function startPreloading(): () => void {
     });
   }
 
-  scheduleLoader(0);
-  return () => cancelIdleCallback(callbackId);
+  const timeoutId = setTimeout(() => scheduleLoader(0), startDelayMs);
+  return () => {
+    clearTimeout(timeoutId);
+    if (callbackId !== null) cancelIdleCallback(callbackId);
+  };
 }
 
 /**

@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DeferredMount } from './DeferredMount';
+import { Column } from './Flex';
 import { createThemedStyles } from './theme';
 import { maxContentWidth, screenMargin, spacing } from './tokens';
 
@@ -37,10 +38,19 @@ function useScreenScrollProps(): ScrollViewProps {
   };
 }
 
-export function ScreenScrollView({ children, ...scrollViewProps }: ScrollViewProps): ReactElement {
+interface ScreenScrollViewProps extends ScrollViewProps {
+  /** False mounts the content in the first render, for a screen that has no transition. */
+  defersMount?: boolean;
+}
+
+export function ScreenScrollView({
+  children,
+  defersMount = true,
+  ...scrollViewProps
+}: ScreenScrollViewProps): ReactElement {
   return (
     <ScrollView {...useScreenScrollProps()} {...scrollViewProps}>
-      <DeferredMount>{children}</DeferredMount>
+      {defersMount ? <DeferredMount>{children}</DeferredMount> : children}
     </ScrollView>
   );
 }
@@ -53,14 +63,19 @@ export function FormScrollView({
   children,
   ...scrollViewProps
 }: ComponentProps<typeof KeyboardAwareScrollView>): ReactElement {
+  const screenScrollProps = useScreenScrollProps();
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={keyboardClearance}
-      {...useScreenScrollProps()}
-      {...scrollViewProps}
-    >
-      <DeferredMount>{children}</DeferredMount>
-    </KeyboardAwareScrollView>
+    <Column flex={1}>
+      <DeferredMount>
+        <KeyboardAwareScrollView
+          bottomOffset={keyboardClearance}
+          {...screenScrollProps}
+          {...scrollViewProps}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      </DeferredMount>
+    </Column>
   );
 }
 

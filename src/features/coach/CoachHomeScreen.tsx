@@ -72,7 +72,7 @@ export function CoachHomeScreen(): ReactElement {
   return (
     <Screen>
       <CoachHeader today={today} />
-      <ScreenScrollView>
+      <ScreenScrollView defersMount={false}>
         <QueryContent query={overviewQuery}>
           {(overview) => <CoachContent today={today} overview={overview} />}
         </QueryContent>
