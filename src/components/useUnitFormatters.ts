@@ -1,4 +1,4 @@
-import { convertFromKm } from '@/domain/units/distance';
+import { formatDistanceValue } from '@/domain/units/distance';
 import { formatMinutesAndSeconds } from '@/domain/units/duration';
 import { roundToDigits } from '@/domain/units/numbers';
 import { getPaceSec } from '@/domain/units/pace';
@@ -25,7 +25,7 @@ export function useUnitFormatters(): UnitFormatters {
     formatPace: (speedKmh) =>
       appendUnit(formatMinutesAndSeconds(getPaceSec(speedKmh, distanceUnit)), `/${distanceUnit}`),
     formatDistance: (distanceKm) =>
-      appendUnit(convertFromKm(distanceKm, distanceUnit).toFixed(1), distanceUnit),
+      appendUnit(formatDistanceValue(distanceKm, distanceUnit), distanceUnit),
     formatWeight: (weightKg) => appendUnit(formatWeightValue(weightKg, weightUnit), weightUnit),
     formatIncline: (inclinePct) => `${roundToDigits(inclinePct, 1)}%`,
     formatCadence: (cadenceRpm) => appendUnit(cadenceRpm, 'rpm'),
