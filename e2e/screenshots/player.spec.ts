@@ -96,7 +96,10 @@ test('steps, options and counted repetitions', async ({
   await pressButton(t('player.options.title'));
   await page.getByRole('switch', { name: t('player.repCounting.title') }).click();
   await expect(page.getByRole('radiogroup')).toBeVisible();
-  await player.advanceTime(19);
+  await player.advanceTime(18);
+  // The switch starts to move only once its setting has been saved.
+  await expect(page.getByRole('switch', { name: t('player.repCounting.title') })).toBeChecked();
+  await player.advanceTime(1);
   await captureState('player-options');
   await pressButton(t('player.options.lock'));
   await captureState('player-counted-and-locked');

@@ -51,6 +51,23 @@ test('a tick re-renders only the time displays', async () => {
   ]);
 });
 
+test('a Tabata rest keeps the round counter', async () => {
+  const { advanceClock } = await startFirstSegment(tabataTemplate);
+
+  await advanceClock(20);
+
+  expect(screen.getByText('of 8')).toBeOnTheScreen();
+});
+
+test('a Tabata rest can be extended', async () => {
+  const { advanceClock } = await startFirstSegment(tabataTemplate);
+  await advanceClock(20);
+
+  await pressButton('Add 15 seconds');
+
+  expect(getTimer()).toHaveTextContent('0:25');
+});
+
 test('a double tap on Start starts one workout', async () => {
   const { services } = await renderApp();
   const startButton = getButton('Start Classic Tabata');

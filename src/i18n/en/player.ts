@@ -7,6 +7,7 @@ export const player = {
   elapsed: '{{duration}} elapsed',
   remaining: '{{duration}} left',
   ofTotal: 'of {{total}}',
+  secondsCaption: 'seconds',
   repsUnit_one: 'rep',
   repsUnit_other: 'reps',
   countedReps: 'of {{count}}',
@@ -53,7 +54,7 @@ export const player = {
   },
   repCounting: {
     title: 'Count my reps',
-    hint: 'Counts aloud, then starts your rest',
+    hint: 'Rest starts after the last rep',
     tempo: 'Tempo',
     tempos: { slow: 'Slow', normal: 'Normal', fast: 'Fast' },
   },
@@ -75,7 +76,7 @@ export const player = {
     cancel: 'Keep going',
   },
   warnings: {
-    voiceUnavailable: 'No voice is available for this language. You’ll get vibration cues instead.',
+    voiceUnavailable: 'No voice for this language. Using vibration instead.',
     recoveryUnavailable:
       'Your progress can’t be stored right now. Keep the app open, and check your phone’s free storage.',
   },

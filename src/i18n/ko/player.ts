@@ -9,6 +9,7 @@ export const player: typeof english = {
   elapsed: '{{duration}} 경과',
   remaining: '{{duration}} 남음',
   ofTotal: '총 {{total}}',
+  secondsCaption: '초',
   repsUnit_one: '회',
   repsUnit_other: '회',
   countedReps: '/ {{count}}회',

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { usePlayerState } from '@/activeWorkout/useActiveWorkout';
 import type { Segment } from '@/domain/template/segment';
 import { useTranslation } from '@/i18n/TranslationProvider';
 import { Row } from '@/ui/Flex';
 
 import { RestActions } from './RestActions';
-import { CyclingTiles, RunningTiles, TabataTiles } from './SegmentTargets';
+import { CyclingTiles, RestExtensionTile, RunningTiles, TabataTiles } from './SegmentTargets';
 import { SetDetails } from './SetDetails';
 import { usePlayerMetrics } from '../layout/usePlayerMetrics';
 import { PlayerText } from '../PlayerText';
@@ -23,6 +24,9 @@ function renderTiles(segment: Segment): ReactElement {
 export function SegmentDetails({ segment }: { segment: Segment | null }): ReactElement {
   const { t } = useTranslation();
   const { isCompact } = usePlayerMetrics();
+  const { definition } = usePlayerState();
+  // Without exercises, work and rest both show the ring. Tiles in both keep it from resizing.
+  const hasTilesInRest = definition.type === 'tabata' && definition.exerciseIds.length === 0;
   if (segment === null) {
     return (
       <PlayerText variant="secondary" color="textMuted" align="center">
@@ -30,12 +34,13 @@ export function SegmentDetails({ segment }: { segment: Segment | null }): ReactE
       </PlayerText>
     );
   }
-  if (segment.kind === 'rest') return <RestActions />;
+  if (segment.kind === 'rest' && !hasTilesInRest) return <RestActions />;
   if (segment.exerciseId !== null)
     return <SetDetails segment={segment} exerciseId={segment.exerciseId} />;
   return (
     <Row gap={isCompact ? 'sm' : 'md'} align="stretch">
       {renderTiles(segment)}
+      {segment.kind === 'rest' && <RestExtensionTile />}
     </Row>
   );
 }

@@ -1,7 +1,11 @@
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import { useState, type ReactElement } from 'react';
 
+import { useWorkoutRunner } from '@/activeWorkout/useActiveWorkout';
 import { intensityColors } from '@/components/intensityColors';
 import { useUnitFormatters } from '@/components/useUnitFormatters';
+import { restExtensionSec } from '@/domain/player/reducePlayer';
 import type { Segment, SequencePosition } from '@/domain/template/segment';
 import { roundToDigits } from '@/domain/units/numbers';
 import { formatSpeedValue, speedUnitSymbols } from '@/domain/units/speed';
@@ -17,19 +21,20 @@ export function RunningTiles({ speedKmh, inclinePct }: TreadmillTargets): ReactE
   const { distanceUnit } = useSettings();
   const { formatPace } = useUnitFormatters();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sheetAction = { icon: ChevronsUpDown, onPress: (): void => setIsSheetOpen(true) };
   return (
     <>
       <TargetTile
         title={t('workout.measures.speed')}
         value={formatSpeedValue(speedKmh, distanceUnit)}
         caption={joinDetails(speedUnitSymbols[distanceUnit], formatPace(speedKmh))}
-        action={{ label: t('player.controls.changeSpeed'), onPress: () => setIsSheetOpen(true) }}
+        action={{ label: t('player.controls.changeSpeed'), ...sheetAction }}
       />
       <TargetTile
         title={t('workout.measures.incline')}
         value={String(roundToDigits(inclinePct, 1))}
         caption="%"
-        action={{ label: t('player.controls.changeIncline'), onPress: () => setIsSheetOpen(true) }}
+        action={{ label: t('player.controls.changeIncline'), ...sheetAction }}
       />
       {isSheetOpen && (
         <TreadmillSheet
@@ -90,5 +95,22 @@ export function TabataTiles({
       <PositionTile title={t('player.round')} position={round} />
       {set.count > 1 && <PositionTile title={t('player.set')} position={set} />}
     </>
+  );
+}
+
+export function RestExtensionTile(): ReactElement {
+  const { t } = useTranslation();
+  const { dispatch } = useWorkoutRunner();
+  return (
+    <TargetTile
+      title={t('workout.segmentKinds.rest')}
+      value={`+${restExtensionSec}`}
+      caption={t('player.secondsCaption')}
+      action={{
+        label: t('player.controls.extendRestLabel', { count: restExtensionSec }),
+        icon: ClockPlus,
+        onPress: () => dispatch({ type: 'extendRest' }),
+      }}
+    />
   );
 }

@@ -63,6 +63,25 @@ function RepStepper({ repCount }: { repCount: number }): ReactElement {
   );
 }
 
+/** A longer name would need three lines at the larger size. */
+const maxShortNameLength = 14;
+
+function ExerciseName({ name }: { name: string }): ReactElement {
+  const { isCompact, isLandscape, isSplitScreen } = usePlayerMetrics();
+  const hasRoom = !isLandscape && !isSplitScreen && name.length <= maxShortNameLength;
+  const largeVariant = isCompact ? 'heading' : 'title';
+  const smallVariant = isCompact ? 'rowTitle' : 'largeHeading';
+  return (
+    <PlayerText
+      variant={hasRoom ? largeVariant : smallVariant}
+      numberOfLines={2}
+      adjustsFontSizeToFit
+    >
+      {name}
+    </PlayerText>
+  );
+}
+
 export function SetDetails({ segment, exerciseId }: SetDetailsProps): ReactElement {
   const { isCompact } = usePlayerMetrics();
   const { formatName, listPositions } = useSegmentFormatters();
@@ -70,13 +89,7 @@ export function SetDetails({ segment, exerciseId }: SetDetailsProps): ReactEleme
   return (
     <Row gap="sm">
       <Column flex={1}>
-        <PlayerText
-          variant={isCompact ? 'rowTitle' : 'largeHeading'}
-          numberOfLines={2}
-          adjustsFontSizeToFit
-        >
-          {formatName(segment)}
-        </PlayerText>
+        <ExerciseName name={formatName(segment)} />
         {listPositions(segment).map((position) => (
           <PlayerText key={position} variant={isCompact ? 'label' : 'rowTitle'} color="textMuted">
             {position}

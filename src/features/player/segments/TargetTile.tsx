@@ -1,4 +1,4 @@
-import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -16,7 +16,7 @@ interface TargetTileProps {
   caption: string;
   /** Shows `value` as a word in this colour instead of as a figure. */
   wordColor?: ColorName;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; icon: LucideIcon; onPress: () => void };
 }
 
 export function TargetTile({
@@ -35,7 +35,7 @@ export function TargetTile({
         <PlayerText variant="label" color="textMuted">
           {title}
         </PlayerText>
-        {action && <Icon icon={ChevronsUpDown} size={14} color="textMuted" />}
+        {action && <Icon icon={action.icon} size={14} color="textMuted" />}
       </Row>
       <Column justify="center" style={{ minHeight: figureSize }}>
         {wordColor === undefined ? (

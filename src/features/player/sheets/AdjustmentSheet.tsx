@@ -100,6 +100,6 @@ const styles = StyleSheet.create({
   closeButton: { flex: 1 },
   controls: { rowGap: spacing.xl },
   control: { flexGrow: 1, flexBasis: 256, gap: 6 },
-  value: { minWidth: 144 },
-  largeStep: { minWidth: 56, paddingHorizontal: spacing.sm },
+  value: { minWidth: 112 },
+  largeStep: { minWidth: 48, paddingHorizontal: spacing.sm },
 });
