@@ -16,7 +16,7 @@ test('a fresh install reaches the first workout of a program within 8 taps', asy
   await pressButton('Browse ready-made workouts');
   await pressButton('Walk to run');
   await pressButton('Set up this program');
-  await pressButton('Add to my plan');
+  await pressButton('Add to plan');
   await pressButton('Save');
   await expect(page.getByText('27 workouts added to your plan')).toBeVisible();
   await pressButton('Start next workout');
@@ -38,7 +38,7 @@ test('a scheduled program is on Coach home after a restart', async ({
   await pressButton('Browse ready-made workouts');
   await pressButton('Quiet strength');
   await pressButton('Set up this program');
-  await pressButton('Add to my plan');
+  await pressButton('Add to plan');
   await expect(page.getByRole('button', { name: 'Start next workout' })).toBeEnabled();
 
   await page.reload();

@@ -8,6 +8,7 @@ import { formatDuration } from '@/domain/units/duration';
 import { useTranslation } from '@/i18n/TranslationProvider';
 import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/Flex';
+import { minTouchSize } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 
 import { EntryHeading } from './EntryHeading';
@@ -27,6 +28,7 @@ export function EntryResult(props: EntryResultProps): ReactElement {
   const { t } = useTranslation();
   const { name } = template.definition;
   const duration = formatDuration(session.activeSec);
+  const statusIcon = <SessionStatusIcon status={session.status} size={28} />;
   return (
     <Column gap="md">
       <Row gap="xs">
@@ -39,10 +41,12 @@ export function EntryResult(props: EntryResultProps): ReactElement {
           <EntryHeading
             template={template}
             detail={t(`plan.sessionResults.${session.status}`, { duration })}
-            trailing={<SessionStatusIcon status={session.status} size={28} />}
+            trailing={menuButton === undefined && statusIcon}
           />
         </Touchable>
         {menuButton}
+        {/* The tick is then where an open entry has its Start button, so that the menus align. */}
+        {menuButton !== undefined && <Column style={styles.status}>{statusIcon}</Column>}
       </Row>
       {session.status === 'partial' && !template.isDeleted && (
         <Button
@@ -58,4 +62,7 @@ export function EntryResult(props: EntryResultProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ heading: { flex: 1 } });
+const styles = StyleSheet.create({
+  heading: { flex: 1 },
+  status: { width: minTouchSize, alignItems: 'center' },
+});

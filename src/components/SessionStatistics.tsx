@@ -24,7 +24,7 @@ const setLabelKeys = {
   strength: 'workout.measures.sets',
   tabata: 'workout.measures.rounds',
   running: 'history.statistics.intervals',
-  cycling: 'history.statistics.intervals',
+  cycling: 'history.statistics.stages',
 } as const;
 
 /** The window width that each character needs for the figures to fit one row at the large size. */

@@ -16,12 +16,12 @@ export interface TextProps extends NativeTextProps {
 }
 
 /**
- * Android can break a line between any two Hangul syllables and has no equivalent of
+ * Android can break a line before any Hangul syllable of a word and has no equivalent of
  * `lineBreakStrategyIOS`. U+2060 WORD JOINER forbids the break; screen readers get the original.
  */
 function getKoreanWordWrapProps({ children }: NativeTextProps): NativeTextProps {
   if (Platform.OS !== 'android' || typeof children !== 'string') return { children };
-  const joinedText = children.replace(/[가-힣](?=[가-힣])/g, '$&\u2060');
+  const joinedText = children.replace(/[가-힣\d](?=[가-힣])/g, '$&\u2060');
   return joinedText === children ? { children } : { children: joinedText, 'aria-label': children };
 }
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { SessionRow } from '@/components/SessionRow';
 import type { LocalDate } from '@/domain/plan/localDate';
@@ -30,6 +31,7 @@ export function LastSessionSection({ session, today }: LastSessionSectionProps):
             variant="link"
             size="small"
             onPress={() => navigation.navigate('History')}
+            style={styles.link}
           />
         }
       />
@@ -43,3 +45,5 @@ export function LastSessionSection({ session, today }: LastSessionSectionProps):
     </>
   );
 }
+
+const styles = StyleSheet.create({ link: { justifyContent: 'flex-end' } });

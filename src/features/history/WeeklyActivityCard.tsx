@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { addDaysToDate, getWeekStart, type LocalDate } from '@/domain/plan/localDate';
 import { getActiveMinutes, type WeekTotals } from '@/domain/session/weekTotals';
 import type { TemplateType } from '@/domain/template/template';
-import { convertFromKm } from '@/domain/units/distance';
+import { formatDistanceValue } from '@/domain/units/distance';
 import { useTranslation } from '@/i18n/TranslationProvider';
 import { useDateFormatters } from '@/i18n/useDateFormatters';
 import { useWeeklyActivity } from '@/queries/history';
@@ -29,10 +29,13 @@ function WeekStatistics({ totals }: { totals: WeekTotals }): ReactElement {
   const { distanceUnit } = useSettings();
   const size = useIsNarrowLayout() ? 'figure' : 'statistic';
   const minutes = String(getActiveMinutes(totals));
-  const distance = convertFromKm(totals.distanceKm, distanceUnit).toFixed(1);
+  const distance = formatDistanceValue(totals.distanceKm, distanceUnit);
   const figures = [
     { label: t('history.chart.active'), value: minutes, unit: t('workout.minutesUnit') },
-    { label: t('history.chart.sessions'), value: String(totals.sessionCount) },
+    {
+      label: t('history.chart.sessions', { count: totals.sessionCount }),
+      value: String(totals.sessionCount),
+    },
     { label: t('workout.measures.distance'), value: distance, unit: distanceUnit },
   ];
   return (

@@ -30,7 +30,7 @@ test('Retry opens the untouched data after the database could not be opened', as
   const { services } = await createRecordsDatabase();
   jest.spyOn(services.sqlite, 'openConnection').mockRejectedValueOnce(new Error('unable to open'));
   await renderAppWithServices(services);
-  expectHeading('Your data couldn’t be opened');
+  expectHeading('Couldn’t open your data');
 
   await pressButton('Retry');
 

@@ -34,7 +34,9 @@ export function SlotSection(props: SlotSectionProps): ReactElement {
     <Column role="group" aria-label={t(`workout.slots.${slot}`)}>
       <Row justify="space-between" style={styles.header}>
         <SlotLabel slot={slot} />
-        {workouts.length > 0 && <Button variant="link" size="small" {...addButtonProps} />}
+        {workouts.length > 0 && (
+          <Button variant="link" size="small" style={styles.link} {...addButtonProps} />
+        )}
       </Row>
       {workouts.length === 0 ? (
         <Column gap="md" align="center" style={styles.emptySlot}>
@@ -61,6 +63,7 @@ export function SlotSection(props: SlotSectionProps): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   header: { minHeight: minTouchSize },
+  link: { justifyContent: 'flex-end' },
   emptySlot: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,

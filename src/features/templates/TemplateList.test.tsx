@@ -34,7 +34,7 @@ test('says when no template has the selected type', async () => {
 
   await selectOption('Cycling');
 
-  expect(screen.getByText('No Cycling templates')).toBeOnTheScreen();
+  expect(screen.getByText('No cycling templates')).toBeOnTheScreen();
 });
 
 test('clears a filter that would hide a new template', async () => {

@@ -48,7 +48,7 @@ function LoadedTemplateList({ templates }: { templates: Template[] }): ReactElem
       </View>
       {shownType !== null && matchingTemplates.length === 0 ? (
         <EmptyTemplateList
-          title={t('templates.noMatch.title', { type: t(`workout.types.${shownType}`) })}
+          title={t(`templates.noMatch.titles.${shownType}`)}
           message={t('templates.noMatch.message')}
         />
       ) : (

@@ -32,7 +32,7 @@ function ProgramArtwork({ program }: { program: Program }): ReactElement {
         <ExerciseDemo
           key={exerciseId}
           exerciseId={exerciseId}
-          variant="still"
+          variant="thumbnail"
           style={styles.still}
         />
       ))}

@@ -25,7 +25,7 @@ describe('setup', () => {
     await pressButton('Start date');
     await pressButton('Monday, January 18');
 
-    await pressButton('Add to my plan');
+    await pressButton('Add to plan');
 
     expect((await listStoredEntries(database)).slice(0, 3)).toMatchObject(
       ['2027-01-19', '2027-01-21', '2027-01-23'].map((date) => ({ date, slot: 'afternoon' })),
@@ -47,18 +47,18 @@ describe('setup', () => {
     await toggleWeekdays('Monday', 'Thursday', 'Saturday');
 
     expect(screen.getByText('Choose at least one day.')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Add to my plan' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Add to plan' })).toBeDisabled();
   });
 
   test('a failed write can be retried with the same input', async () => {
     const { services, database } = await openSetup();
     await selectOption('Afternoon');
     services.sqlite.setWritesFailing(true);
-    await pressButton('Add to my plan');
+    await pressButton('Add to plan');
     expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
 
     services.sqlite.setWritesFailing(false);
-    await pressButton('Add to my plan');
+    await pressButton('Add to plan');
 
     expect(await listStoredEntries(database)).toMatchObject(Array(12).fill({ slot: 'afternoon' }));
   });

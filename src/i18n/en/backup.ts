@@ -11,6 +11,7 @@ export const backup = {
     enrollments: 'Programs',
     settings: 'Settings',
   },
+  singleRecordKinds: { templates: 'Template', planEntries: 'Plan entry', sessions: 'Session' },
   export: {
     title: 'Back up and export',
     backupTitle: 'Full backup',
@@ -67,7 +68,7 @@ export const backup = {
         message: 'It may not have finished downloading. Copy it to this phone again.',
       },
       foreign: {
-        title: 'This isn’t a backup from this app',
+        title: 'This file isn’t a backup',
         message:
           'Look for a .json file whose name starts with “workout-backup”. A CSV export can’t be restored.',
       },
@@ -77,7 +78,7 @@ export const backup = {
           'The file was cut off or damaged. Copy it to this phone again, or use another backup.',
       },
       newerVersion: {
-        title: 'This backup is from a newer version',
+        title: 'This backup is from a newer\u00A0version',
         message: 'Update the app, then choose the file again.',
       },
       invalidValue: {

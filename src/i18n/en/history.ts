@@ -7,7 +7,7 @@ export const history = {
   },
   noMatch: {
     title: 'No matching sessions',
-    message: 'You haven’t recorded this type of workout yet.',
+    message: 'No workouts of this type yet.',
     showAll: 'Show all sessions',
   },
   thisWeek: 'This week',
@@ -20,7 +20,8 @@ export const history = {
     earlierWeeks: 'Earlier weeks',
     laterWeeks: 'Later weeks',
     active: 'Active',
-    sessions: 'Sessions',
+    sessions_one: 'Session',
+    sessions_other: 'Sessions',
   },
   effortValue: 'Effort {{effort}}',
   effortPicker: {
@@ -37,6 +38,7 @@ export const history = {
   statistics: {
     ofTotal: 'of {{total}}',
     intervals: 'Intervals',
+    stages: 'Stages',
     workTime: 'Work time',
   },
   items: {

@@ -1,7 +1,7 @@
 export const launch = {
   errors: {
     unavailable: {
-      title: 'Your data couldn’t be opened',
+      title: 'Couldn’t open your data',
       message: 'Nothing was changed or deleted. Check your phone’s free storage, then try again.',
     },
     corrupt: {

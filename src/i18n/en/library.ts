@@ -1,5 +1,5 @@
 export const library = {
-  title: 'Library',
+  title: 'Ready-made workouts',
   workouts: 'Workouts',
   workoutCount_one: '{{count}} workout',
   workoutCount_other: '{{count}} workouts',
@@ -20,7 +20,7 @@ export const library = {
   alreadyAdded: 'In your templates',
   speeds: {
     title: 'Your speeds',
-    summary: 'Walk {{walkSpeed}} · easy run {{easyRunSpeed}}',
+    summary: 'Walk {{walkSpeed}} · Run\u00A0{{easyRunSpeed}}',
     walkSpeedKmh: 'Walking speed',
     easyRunSpeedKmh: 'Easy running speed',
     explanation:

@@ -26,7 +26,7 @@ export const programs = {
   leave: {
     action: 'Leave',
     confirm: 'Leave program',
-    title: 'Leave {{name}}?',
+    title: 'Leave “{{name}}”?',
     message_one:
       '{{count}} open workout will be removed from your plan. Your history and templates stay.',
     message_other:
@@ -41,7 +41,7 @@ export const programs = {
     startDate: 'Start date',
     preview: 'Your schedule',
     endDate: 'Ends {{date}}',
-    confirm: 'Add to my plan',
+    confirm: 'Add to plan',
     done: '{{count}} workouts added to your plan',
   },
 };

@@ -48,7 +48,7 @@ export const settings = {
     theme: 'Theme',
     themes: { system: 'Auto', light: 'Light', dark: 'Dark' },
   },
-  about: { group: 'About', privacy: 'Privacy', fontLicenses: 'Font licences' },
+  about: { group: 'About', privacy: 'Privacy', fontLicenses: 'Font licenses' },
   privacy: {
     offline: {
       title: 'Stored on your phone',

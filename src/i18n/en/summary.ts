@@ -5,7 +5,7 @@ export const summary = {
     tooShort: 'Too short to save',
   },
   tooShortMessage:
-    'You trained for {{duration}}. A workout that ends early can be saved from one minute.',
+    'You trained for {{duration}}. To save a workout that you end early, train for at least one minute.',
   startTime: '{{day}}, {{time}}',
   updateTemplate: 'Update template',
   noWeight: 'No weight',

@@ -4,7 +4,12 @@ export const templates = {
     message: 'Build a workout once, then plan it or start it with one tap.',
   },
   noMatch: {
-    title: 'No {{type}} templates',
+    titles: {
+      strength: 'No strength templates',
+      running: 'No running templates',
+      cycling: 'No cycling templates',
+      tabata: 'No Tabata templates',
+    },
     message: 'Create one, or choose All to see the others.',
   },
   templateCount_one: '{{count}} template',

@@ -14,7 +14,7 @@ export const zwo = {
     lengthUnitQuestion:
       'The file doesn’t give its steps a unit. Choose the one that makes the total look right.',
     lengthUnit: 'Step unit',
-    lengthUnits: { seconds: 'Seconds', metres: 'Metres' },
+    lengthUnits: { seconds: 'Seconds', metres: 'Meters' },
     distanceNote: 'Steps are distances. Each becomes the time that it takes at its speed.',
     review: 'Review workout',
   },

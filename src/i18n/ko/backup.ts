@@ -13,6 +13,7 @@ export const backup: typeof english = {
     enrollments: '프로그램',
     settings: '설정',
   },
+  singleRecordKinds: { templates: '템플릿', planEntries: '운동 계획', sessions: '운동 기록' },
   export: {
     title: '백업 및 내보내기',
     backupTitle: '전체 백업',

@@ -22,7 +22,8 @@ export const history: typeof english = {
     earlierWeeks: '이전 기간',
     laterWeeks: '다음 기간',
     active: '운동 시간',
-    sessions: '운동 횟수',
+    sessions_one: '운동 횟수',
+    sessions_other: '운동 횟수',
   },
   effortValue: '강도 {{effort}}',
   effortPicker: {
@@ -39,6 +40,7 @@ export const history: typeof english = {
   statistics: {
     ofTotal: '/ {{total}}',
     intervals: '구간',
+    stages: '구간',
     workTime: '휴식 제외',
   },
   items: {

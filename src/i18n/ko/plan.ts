@@ -8,7 +8,10 @@ export const plan: typeof english = {
     partial: '일부 완료',
     completed: '완료',
   },
-  sessionResults: { completed: '완료 · {{duration}}', partial: '일부 완료 · {{duration}}' },
+  sessionResults: {
+    completed: '{{duration}} 동안 운동',
+    partial: '일부 완료 · {{duration}}\u00A0동안',
+  },
   tryAgain: '다시 하기',
   tryAgainLabel: '{{name}} 다시 하기',
   planWorkout: '운동 계획하기',

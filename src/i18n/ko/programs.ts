@@ -21,14 +21,13 @@ export const programs: typeof english = {
   finished: { title: '프로그램을 마쳤어요', message: '그동안 한 운동은 기록에 남아 있어요.' },
   setUp: '일정 정하기',
   setUpAgain: '다시 도전하기',
-  missed:
-    '{{date}} 운동을 놓쳤어요. 일정을 다시 잡으면 다음 운동 요일에 놓친 운동부터 이어서 해요.',
-  reschedule: '일정 다시 잡기',
+  missed: '{{date}} 운동을 놓쳤어요. 일정을 변경하면 다음 운동 요일에 놓친 운동부터 이어서 해요.',
+  reschedule: '일정 변경',
   rescheduled: '남은 운동을 다음 운동 요일로 옮겼어요',
   leave: {
     action: '그만두기',
     confirm: '프로그램 그만두기',
-    title: '{{name}} 프로그램을 그만둘까요?',
+    title: '‘{{name}}’ 프로그램을 그만둘까요?',
     message_one:
       '아직 하지 않은 운동 {{count}}개가 계획에서 빠져요. 운동 기록과 템플릿은 그대로 남아요.',
     message_other:
@@ -43,7 +42,7 @@ export const programs: typeof english = {
     startDate: '시작일',
     preview: '내 일정',
     endDate: '{{date}}까지',
-    confirm: '내 계획에 추가',
+    confirm: '계획에 추가',
     done: '운동 {{count}}개를 계획에 추가했어요',
   },
 };

@@ -18,14 +18,14 @@ export const settings: typeof english = {
     installNote: '휴대폰에 설치된 음성을 사용해요. 한 번 내려받으면 인터넷 없이도 쓸 수 있어요.',
     installSteps: {
       ios: {
-        open: '설정 앱에서 ‘손쉬운 사용’을 열어요.',
-        find: '‘읽기 및 말하기’(이전 버전은 ‘콘텐츠 말하기’)에서 ‘음성’을 눌러요.',
+        open: '설정 앱에서 ‘손쉬운 사용’\u2060을 열어요.',
+        find: '‘읽기 및 말하기’(이전 버전은 ‘콘텐츠 말하기’)에서 ‘음성’\u2060을 눌러요.',
         download: '{{language}}를 고르고 음성을 내려받아요.',
         check: '이 화면으로 돌아와 미리 듣기를 눌러요.',
       },
       android: {
-        open: '설정 앱에서 ‘텍스트 음성 변환’ 또는 ‘글자 읽어주기’를 검색해요.',
-        find: '기본 엔진 옆의 톱니바퀴를 누르고 ‘음성 데이터 설치’를 열어요.',
+        open: '설정 앱에서 ‘텍스트 음성 변환’ 또는 ‘글자 읽어주기’\u2060를 검색해요.',
+        find: '기본 엔진 옆의 톱니바퀴를 누르고 ‘음성 데이터 설치’\u2060를 열어요.',
         download: '{{language}}를 고르고 내려받아요.',
         check: '이 화면으로 돌아와 미리 듣기를 눌러요. 소리가 나지 않으면 앱을 다시 실행해요.',
       },
@@ -34,7 +34,7 @@ export const settings: typeof english = {
   workout: {
     group: '운동 중',
     beeps: '신호음',
-    beepsNote: '카운트다운과 구간이 바뀔 때',
+    beepsNote: '카운트다운과 구간 전환 때 울려요',
     ducking: '음악 소리 줄이기',
     duckingNote: '음성 안내가 나오는 동안',
     haptics: '진동',
@@ -57,7 +57,7 @@ export const settings: typeof english = {
       text: '계정도, 추적도, 광고도 없어요. 인터넷 없이 작동하고 개발자에게 아무것도 보내지 않아요.',
     },
     permissions: {
-      title: '허용할 것이 없어요',
+      title: '권한이 필요 없어요',
       text: '권한을 요청하지 않고, 위치 정보도 사용하지 않아요.',
     },
     systemBackup: {

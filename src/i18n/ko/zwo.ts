@@ -13,8 +13,9 @@ export const zwo: typeof english = {
       halfMarathon: '하프 마라톤에서 달리는 속도',
       marathon: '마라톤에서 달리는 속도',
     },
-    lengthUnitQuestion: '파일에 단계의 단위가 없어요. 전체 시간과 거리가 맞는 쪽을 골라 주세요.',
-    lengthUnit: '단계 단위',
+    lengthUnitQuestion:
+      '파일에 구간 길이의 단위가 적혀 있지 않아요. 전체 시간과 거리가 맞는 쪽을 골라 주세요.',
+    lengthUnit: '구간 길이의 단위',
     lengthUnits: { seconds: '초', metres: '미터' },
     distanceNote: '거리로 된 단계는 그 속도로 달릴 때 걸리는 시간으로 바꿔요.',
     review: '운동 확인하기',

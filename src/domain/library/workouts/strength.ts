@@ -8,7 +8,7 @@ export const strengthWorkouts: LibraryWorkout[] = [
     name: { en: 'Full-body basics', ko: '전신 기초' },
     description: {
       en: 'Five basic exercises with plenty of rest, so you can concentrate on your form. There is no jumping, which makes it quiet enough for an apartment.',
-      ko: '기본 동작 다섯 가지를 충분히 쉬면서 자세에 집중해 익혀요. 뛰는 동작이 없어 층간 소음 걱정이 적어요.',
+      ko: '충분히 쉬면서 기본 동작 다섯 가지의 자세를 익혀요. 뛰는 동작이 없어 층간 소음 걱정이 적어요.',
     },
     content: createStrengthContent({ isCircuit: false, setCount: 2, restSec: 45 }, [
       { exerciseId: 'squat', repCount: 10 },

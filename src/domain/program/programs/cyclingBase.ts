@@ -60,7 +60,7 @@ export const cyclingBase: Program = {
     ko: '20분 라이딩에서 45분 라이딩까지',
   },
   description: {
-    en: 'Each week has one ride for smooth pedalling, one with hard intervals and one for endurance. All three get a little longer every week.',
+    en: 'Each week has one ride for smooth pedaling, one with hard intervals and one for endurance. All three get a little longer every week.',
     ko: '매주 페달링 연습과 강한 인터벌, 지구력 라이딩을 한 번씩 해요. 세 가지 모두 한 주마다 조금씩 길어져요.',
   },
   weeks: [

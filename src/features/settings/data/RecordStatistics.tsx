@@ -21,7 +21,7 @@ export function RecordStatistics({ counts, isCentered }: RecordStatisticsProps):
         <Statistic
           key={kind}
           value={t('backup.number', { value: counts[kind] })}
-          label={t(`backup.recordKinds.${kind}`)}
+          label={t(`backup.${counts[kind] === 1 ? 'singleRecordKinds' : 'recordKinds'}.${kind}`)}
           size={size}
           isCentered={isCentered}
         />

@@ -91,7 +91,7 @@ test('canceling the picker keeps the chosen backup', async () => {
 
 test.each([
   ['This backup is incomplete', backupText.slice(0, 500)],
-  ['This isn’t a backup from this app', '<workout_file/>'],
+  ['This file isn’t a backup', '<workout_file/>'],
   ['This backup is from a newer version', backupText.replace('"version":1', '"version":2')],
 ])('rejects a file with the message %s', async (expectedMessage, text) => {
   await openBackupFile(text);

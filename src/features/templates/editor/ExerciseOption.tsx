@@ -79,7 +79,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 2,
-    borderColor: colors.inactive,
+    borderColor: colors.textMuted,
     borderRadius: radii.full,
   },
   selectedBadge: { borderColor: colors.accent, backgroundColor: colors.accent },

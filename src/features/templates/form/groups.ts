@@ -10,9 +10,11 @@ export function isPlainStage({ intervals, repeatCount }: GroupValues): boolean {
   return intervals.length === 1 && repeatCount === 1;
 }
 
-export function getGroupTitle(t: TFunction, group: GroupValues, groupIndex: number): string {
+/** Plain stages and groups are numbered separately. */
+export function getGroupTitle(t: TFunction, groups: GroupValues[], group: GroupValues): string {
   const titleKey = isPlainStage(group) ? 'templates.stages.stage' : 'templates.stages.group';
-  return t(titleKey, { number: groupIndex + 1 });
+  const groupsOfKind = groups.filter((other) => isPlainStage(other) === isPlainStage(group));
+  return t(titleKey, { number: groupsOfKind.indexOf(group) + 1 });
 }
 
 /** The role's name, numbered if several intervals of the group have that role. */

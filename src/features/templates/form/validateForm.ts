@@ -28,7 +28,7 @@ export function validateForm(t: TFunction, values: FormValues, settings: Setting
     }
     return [
       ...(values.warmup === null ? [] : [t('workout.segmentKinds.warmup')]),
-      ...values.groups.map((group, groupIndex) => getGroupTitle(t, group, groupIndex)),
+      ...values.groups.map((group) => getGroupTitle(t, values.groups, group)),
       t('workout.segmentKinds.cooldown'),
     ];
   }

@@ -10,13 +10,13 @@ import { GroupHeader } from './GroupHeader';
 import { GroupInterval } from './GroupInterval';
 import { IntervalMenu } from './IntervalMenu';
 import type { GroupValues, IntervalValues, StagesValues } from '../form/formValues';
-import { getGroupTitle, getIntervalTitle } from '../form/groups';
+import { getIntervalTitle } from '../form/groups';
 import { patchItem, type UpdateItems } from '../form/keyedItems';
 
 interface GroupCardProps {
   type: StagesValues['type'];
   group: GroupValues;
-  groupIndex: number;
+  title: string;
   updateGroups: UpdateItems<GroupValues>;
   onOpenMenu: (groupKey: string) => void;
 }
@@ -24,7 +24,7 @@ interface GroupCardProps {
 export const GroupCard = memo(function GroupCard({
   type,
   group,
-  groupIndex,
+  title,
   updateGroups,
   onOpenMenu,
 }: GroupCardProps): ReactElement {
@@ -32,7 +32,6 @@ export const GroupCard = memo(function GroupCard({
   const [menuKey, setMenuKey] = useState<string | null>(null);
   const { key: groupKey, intervals } = group;
   const menuInterval = intervals.find(({ key }) => key === menuKey);
-  const title = getGroupTitle(t, group, groupIndex);
 
   const updateIntervals: UpdateItems<IntervalValues> = (getIntervals) =>
     updateGroups((groups) =>

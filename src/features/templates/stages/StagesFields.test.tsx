@@ -129,6 +129,12 @@ test('adds no stage beyond the thirtieth', async () => {
   }
 });
 
+test('the first group after a plain stage is Group 1', async () => {
+  await openRun([createStage('group', [work]), createStage('group', [work], 2)]);
+
+  expect(screen.getByLabelText('Group 1, Repeats')).toBeOnTheScreen();
+});
+
 test('a duplicated group is edited independently of the original', async () => {
   const { database } = await openRun([createStage('group', [work], 2)]);
 

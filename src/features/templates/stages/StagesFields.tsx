@@ -53,11 +53,11 @@ export function StagesFields({
         items={groups}
         updateItems={updateGroups}
         scrollRef={scrollRef}
-        renderItem={(group, groupIndex) => (
+        renderItem={(group) => (
           <GroupCard
             type={type}
             group={group}
-            groupIndex={groupIndex}
+            title={getGroupTitle(t, groups, group)}
             updateGroups={updateGroups}
             onOpenMenu={setMenuKey}
           />
@@ -67,7 +67,7 @@ export function StagesFields({
       <OuterStageCard kind="cooldown" interval={cooldown} {...outerStageProps} />
       {menuGroup !== undefined && (
         <ItemMenu
-          title={getGroupTitle(t, menuGroup, groups.indexOf(menuGroup))}
+          title={getGroupTitle(t, groups, menuGroup)}
           item={menuGroup}
           items={groups}
           updateItems={updateGroups}

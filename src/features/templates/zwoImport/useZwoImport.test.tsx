@@ -72,7 +72,7 @@ test.each([
 test('the user chooses the step unit of a run that declares none', async () => {
   await importBytes(readZwoFixture('undeclaredUnitRun'));
 
-  await selectOption('Metres');
+  await selectOption('Meters');
 
   expect(screen.getByText('Running · 40:00 · 5.6 km')).toBeOnTheScreen();
 });
