@@ -1,7 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { renderApp } from '@test/support/renderApp';
-import { enterText, openTab, selectOption, waitUntilIdle } from '@test/support/userActions';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  selectOption,
+  waitUntilIdle,
+} from '@test/support/userActions';
 
 beforeEach(async () => {
   await renderApp();
@@ -65,6 +71,20 @@ test('an invalid speed names the valid range and gives no pace', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter a speed from 1 to 25 km/h.');
   expectFields('26', '');
+});
+
+test('a displayed error follows a change of the app language', async () => {
+  await enterText('Speed', '26');
+
+  await openTab('Coach');
+  await pressButton('Settings');
+  const languageOptions = within(screen.getByLabelText('App language'));
+  fireEvent.press(languageOptions.getByRole('radio', { name: '한국어' }));
+  await waitUntilIdle();
+  await pressButton('뒤로');
+  await openTab('운동');
+
+  expect(screen.getByHintText(/^1~25\skm\/h 사이의 속도/)).toHaveDisplayValue('26');
 });
 
 test.each([

@@ -30,13 +30,17 @@ import {
 } from './paceEntry';
 import { ReferenceTable } from './ReferenceTable';
 
-function validateEntry(entry: PaceEntry, t: TFunction): FormikErrors<PaceEntry> {
-  const { field, text, unit } = entry;
-  if (text.trim() === '' || parseEntrySpeedKmh(entry) !== null) return {};
-  if (field === 'speed') return { text: formatSpeedRangeError(unit, t) };
+/** The error is a code, because a stored message would outlast a change of the app language. */
+function validateEntry(entry: PaceEntry): FormikErrors<PaceEntry> {
+  const isValid = entry.text.trim() === '' || parseEntrySpeedKmh(entry) !== null;
+  return isValid ? {} : { text: 'outOfRange' };
+}
+
+function formatRangeError({ field, unit }: PaceEntry, t: TFunction): string {
+  if (field === 'speed') return formatSpeedRangeError(unit, t);
   const { min, max } = getPaceRangeSec(unit);
   const range = { min: formatMinutesAndSeconds(min), max: formatMinutesAndSeconds(max) };
-  return { text: t('pace.invalidPace', range) };
+  return t('pace.invalidPace', range);
 }
 
 export function PaceCalculator(): ReactElement {
@@ -45,14 +49,15 @@ export function PaceCalculator(): ReactElement {
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const form = useFormik<PaceEntry>({
     initialValues: { field: 'speed', text: '', unit },
-    validate: (entry) => validateEntry(entry, t),
+    validate: validateEntry,
     // The result is live, so there is nothing to submit.
     onSubmit: () => undefined,
   });
   const { values: entry, setValues } = form;
   const speedKmh = parseEntrySpeedKmh(entry);
   // Invalid text has no value in the other unit, where both fields are therefore empty.
-  const errorMessage = entry.unit === unit ? form.errors.text : undefined;
+  const hasError = entry.unit === unit && form.errors.text !== undefined;
+  const errorMessage = hasError ? formatRangeError(entry, t) : undefined;
 
   function selectSpeed(selectedSpeedKmh: number): void {
     Keyboard.dismiss();
