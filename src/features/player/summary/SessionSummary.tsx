@@ -22,7 +22,6 @@ import { useSingleFlight } from '@/ui/useSingleFlight';
 import { SummaryHeader } from './SummaryHeader';
 import { TemplateUpdateCard } from './TemplateUpdateCard';
 
-/** Memoized, so that typing the note does not re-render up to 180 item rows. */
 function SessionResults({ session }: { session: Session }): ReactElement {
   return (
     <>

@@ -27,7 +27,6 @@ const iconsByKind: Record<RecordKind, LucideIcon> = {
   settings: Settings,
 };
 
-/** Memoized, because its parent renders at every progress step. */
 export function BackupContents({ backup, changes }: BackupFile): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatters();
