@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TemplateTypeFilter } from '@/components/TemplateTypeFilter';
@@ -17,16 +17,13 @@ function LoadedTemplateList({ templates }: { templates: Template[] }): ReactElem
   const { editTemplate, startTemplate, openMenu, requestDeletion, sheet } =
     useTemplateActions(templates);
   const [typeFilter, setTypeFilter] = useState<TemplateType | null>(null);
-  // The previous rows stay on screen until the next list has rendered.
-  const shownType = useDeferredValue(typeFilter);
   const matchingTemplates = templates.filter(
-    ({ definition }) => shownType === null || definition.type === shownType,
+    ({ definition }) => typeFilter === null || definition.type === typeFilter,
   );
 
   // A new template is the first one. It must not be hidden by the filter or the scroll position.
   const [previousCount, setPreviousCount] = useState(templates.length);
   const [creationCount, setCreationCount] = useState(0);
-  const shownCreationCount = useDeferredValue(creationCount);
   if (templates.length !== previousCount) setPreviousCount(templates.length);
   if (templates.length > previousCount) {
     setCreationCount(creationCount + 1);
@@ -46,14 +43,14 @@ function LoadedTemplateList({ templates }: { templates: Template[] }): ReactElem
       <View style={styles.filter}>
         <TemplateTypeFilter value={typeFilter} onChange={setTypeFilter} />
       </View>
-      {shownType !== null && matchingTemplates.length === 0 ? (
+      {typeFilter !== null && matchingTemplates.length === 0 ? (
         <EmptyTemplateList
-          title={t(`templates.noMatch.titles.${shownType}`)}
+          title={t(`templates.noMatch.titles.${typeFilter}`)}
           message={t('templates.noMatch.message')}
         />
       ) : (
         <TemplateRows
-          key={`${shownType}-${shownCreationCount}`}
+          key={`${typeFilter}-${creationCount}`}
           templates={matchingTemplates}
           onPress={editTemplate}
           onStart={startTemplate}
