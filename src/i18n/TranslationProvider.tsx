@@ -1,5 +1,6 @@
 import type { i18n as I18n, TFunction } from 'i18next';
 import { createContext, use, type PropsWithChildren, type ReactElement } from 'react';
+// eslint-disable-next-line @typescript-eslint/no-restricted-imports -- the one subscription
 import { useTranslation as useI18next } from 'react-i18next';
 
 import type { Language } from '@/domain/language';

@@ -67,6 +67,11 @@ const barrelModules = ['date-fns', 'date-fns/locale', 'lucide-react-native'].map
   message: 'Import by subpath: Metro bundles every module of a barrel.',
 }));
 
+const translationPackage = {
+  name: 'react-i18next',
+  message: 'Import useTranslation from @/i18n/TranslationProvider, which holds the instance.',
+};
+
 const reactPackages = {
   regex: '^(react|expo|@react|@tanstack)',
   message: 'src/domain is pure TypeScript.',
@@ -76,7 +81,10 @@ exports.createPackageRules = (scope) => ({
   '@typescript-eslint/no-restricted-imports': [
     'error',
     {
-      paths: scope === 'device' ? barrelModules : [...barrelModules, ...devicePackages],
+      paths:
+        scope === 'device'
+          ? barrelModules
+          : [...barrelModules, ...devicePackages, translationPackage],
       patterns: scope === 'domain' ? [reactPackages] : [],
     },
   ],
