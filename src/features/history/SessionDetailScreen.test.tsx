@@ -49,7 +49,7 @@ test('marks an item without a completed set as skipped', async () => {
 test.each([
   { template: legsTemplate, expectedLabel: 'Reps: 45' },
   { template: speedIntervalsTemplate, expectedLabel: 'Pace: 8:11 /km' },
-  { template: hillRideTemplate, expectedLabel: 'Intervals: 9 of 9' },
+  { template: hillRideTemplate, expectedLabel: 'Stages: 9 of 9' },
   { template: tabataTemplate, expectedLabel: 'Rounds: 8 of 8' },
 ])(
   'a $template.definition.type session shows $expectedLabel',
